@@ -1,0 +1,51 @@
+import {
+  ENTRY_COLUMNS,
+  type EntryRow,
+  parseEntryRow,
+  STORED_COLUMN_NAMES,
+  toStoredEntryRow,
+} from './entryRow';
+import type { LogEntry } from '../domain/entry';
+import type { TimeWindow } from '../domain/time';
+import type { SqlExecutor } from '../gateways/database';
+
+// "WHERE true" keeps SQLite from parsing ON CONFLICT as a join constraint.
+const UPSERT_SQL = `
+  INSERT INTO entries (${STORED_COLUMN_NAMES.join(', ')})
+  SELECT ${STORED_COLUMN_NAMES.map((name) => `value ->> '${name}'`).join(', ')}
+  FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE
+  SET ${STORED_COLUMN_NAMES.filter((name) => name !== 'id')
+    .map((name) => `${name} = excluded.${name}`)
+    .join(', ')}`;
+
+/** Inserts `entries` in one statement. An entry whose id exists is overwritten. */
+export async function upsertEntries(
+  connection: SqlExecutor,
+  entries: readonly LogEntry[],
+): Promise<void> {
+  await connection.runStatement(UPSERT_SQL, [JSON.stringify(entries.map(toStoredEntryRow))]);
+}
+
+export async function deleteEntryById(connection: SqlExecutor, id: string): Promise<void> {
+  await connection.runStatement('DELETE FROM entries WHERE id = ?', [id]);
+}
+
+export async function findEntryById(connection: SqlExecutor, id: string): Promise<LogEntry | null> {
+  const [row] = await connection.selectRows<EntryRow>(
+    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE id = ?`,
+    [id],
+  );
+  return row ? parseEntryRow(row) : null;
+}
+
+export async function listEntriesInWindow(
+  connection: SqlExecutor,
+  { start, end }: TimeWindow,
+): Promise<LogEntry[]> {
+  const rows = await connection.selectRows<EntryRow>(
+    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE createdAt BETWEEN ? AND ? ORDER BY createdAt, id`,
+    [start, end],
+  );
+  return rows.map(parseEntryRow);
+}

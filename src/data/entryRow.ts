@@ -1,0 +1,45 @@
+import { getEntryDate, type LogEntry, type SymptomTag } from '../domain/entry';
+import { normalizeSearchText } from '../domain/note';
+import type { LocalDate } from '../domain/time';
+
+/** The columns that `ENTRY_COLUMNS` selects. */
+export interface EntryRow extends Omit<LogEntry, 'tags'> {
+  /** A JSON array. */
+  tags: string;
+}
+
+/** Adds the derived columns, which exist for querying and are never read into an entry. */
+interface StoredEntryRow extends EntryRow {
+  localDate: LocalDate;
+  normalizedNote: string | null;
+}
+
+const ENTRY_COLUMN_NAMES = [
+  'id',
+  'createdAt',
+  'updatedAt',
+  'utcOffsetMinutes',
+  'mood',
+  'condition',
+  'tags',
+  'note',
+  'pressureHPa',
+  'trend',
+  'readingId',
+] as const;
+
+export const STORED_COLUMN_NAMES = [...ENTRY_COLUMN_NAMES, 'localDate', 'normalizedNote'] as const;
+export const ENTRY_COLUMNS = ENTRY_COLUMN_NAMES.join(', ');
+
+export function parseEntryRow(row: EntryRow): LogEntry {
+  return { ...row, tags: JSON.parse(row.tags) as SymptomTag[] };
+}
+
+export function toStoredEntryRow(entry: LogEntry): StoredEntryRow {
+  return {
+    ...entry,
+    tags: JSON.stringify(entry.tags),
+    localDate: getEntryDate(entry),
+    normalizedNote: entry.note === null ? null : normalizeSearchText(entry.note),
+  };
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'success' | 'warning';
+
+export interface HapticsGateway {
+  playEffect(effect: HapticEffect): void;
+}

@@ -1,0 +1,3 @@
+import type { AuthenticationGateway } from '../authentication';
+
+export const iosAuthenticationGateway: AuthenticationGateway = {};

@@ -1,0 +1,3 @@
+import type { DeviceBackupGateway } from '../deviceBackup';
+
+export const iosDeviceBackupGateway: DeviceBackupGateway = {};

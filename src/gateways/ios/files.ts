@@ -1,0 +1,3 @@
+import type { FileGateway } from '../files';
+
+export const iosFileGateway = {} as FileGateway;

@@ -1,0 +1,3 @@
+import type { HealthGateway } from '../health';
+
+export const iosHealthGateway: HealthGateway = {};

@@ -1,0 +1,3 @@
+import type { MailGateway } from '../mail';
+
+export const iosMailGateway: MailGateway = {};

@@ -1,0 +1,3 @@
+import type { WidgetBridge } from '../widget';
+
+export const iosWidgetBridge: WidgetBridge = {};

@@ -1,0 +1,3 @@
+export interface NotificationGateway {
+  subscribeToTaps(listener: () => void): () => void;
+}

@@ -1,0 +1,2 @@
+/* eslint-disable -- UNIMPLEMENTED */
+export interface PrintGateway {}
