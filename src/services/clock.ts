@@ -1,0 +1,5 @@
+import { type Timestamp, toTimestamp } from '../domain/time';
+
+export function getCurrentTimestamp(): Timestamp {
+  return toTimestamp(Date.now());
+}

@@ -1,0 +1,37 @@
+import type { ServiceContext, Startable } from './serviceContext';
+import { updateSettingsRow } from '../data/settingsRepository';
+import type { Settings } from '../domain/settings';
+import { showBanner } from '../stores/storeActions';
+
+export interface SettingsService extends Startable {
+  /** Resolves to whether `changes` were stored. A failure shows a banner and changes nothing. */
+  changeSettings(changes: Partial<Settings>): Promise<boolean>;
+}
+
+export function createSettingsService({
+  database,
+  gateways,
+  stores,
+}: ServiceContext): SettingsService {
+  return {
+    async changeSettings(changes) {
+      try {
+        await updateSettingsRow(database, changes);
+      } catch {
+        showBanner(stores, "Couldn't save that setting. Please try again.");
+        return false;
+      }
+      stores.settings.setState(changes);
+      return true;
+    },
+
+    start() {
+      gateways.appearance.setPreference(stores.settings.getState().appearance);
+      return stores.settings.subscribe(({ appearance }, previous) => {
+        if (appearance !== previous.appearance) {
+          gateways.appearance.setPreference(appearance);
+        }
+      });
+    },
+  };
+}
