@@ -1,0 +1,4 @@
+/* eslint-disable -- UNIMPLEMENTED */
+export function AppLockRow() {
+  return null;
+}

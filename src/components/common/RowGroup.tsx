@@ -1,0 +1,31 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { SPACE } from '../../constants/layout';
+
+interface RowGroupProps {
+  dividerInset?: number;
+  children: ReactNode;
+}
+
+/** A card with a divider between its children. */
+export function RowGroup({ dividerInset = SPACE.lg, children }: RowGroupProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider leftInset={dividerInset} />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingVertical: 0 },
+});

@@ -1,0 +1,4 @@
+/* eslint-disable -- UNIMPLEMENTED */
+export function ExportCsvRow() {
+  return null;
+}

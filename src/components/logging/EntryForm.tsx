@@ -1,0 +1,120 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ChoiceFields } from './ChoiceFields';
+import { EntryTimeSheet } from './EntryTimeSheet';
+import { FormLayout } from './FormLayout';
+import { NoteField } from './NoteField';
+import { QuietLineMessage } from './QuietLineMessage';
+import { SAVE_ERROR_MESSAGES } from './saveErrorMessages';
+import { SPACE } from '../../constants/layout';
+import type { EntryFormAction, EntryFormValues } from '../../domain/entryForm';
+import { hasRating, type SaveErrorCode } from '../../domain/entryValidation';
+import type { TimeContext } from '../../domain/timeContext';
+import { formatTimeRelativeTo } from '../../domain/timeFormat';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Notice } from '../common/Notice';
+
+interface EntryFormProps {
+  /** Scrolls with the form, above its fields. */
+  header: ReactNode;
+  values: EntryFormValues;
+  errorCode: SaveErrorCode | null;
+  /** Replaces the time and Save buttons. */
+  quietLine?: string | null;
+  timeContext: TimeContext;
+  onAction: (action: EntryFormAction) => void;
+  onSubmit: () => void;
+}
+
+/** The form of both Now and Edit. */
+export function EntryForm({
+  header,
+  values,
+  errorCode,
+  quietLine = null,
+  timeContext,
+  onAction,
+  onSubmit,
+}: EntryFormProps): ReactElement {
+  const [isTimeSheetVisible, setIsTimeSheetVisible] = useState(false);
+  const { mood, condition, tags, note, createdAt } = values;
+  const timeLabel =
+    createdAt === null
+      ? 'Just now'
+      : formatTimeRelativeTo(createdAt, timeContext.today, timeContext);
+  useAnnouncement(quietLine);
+
+  function openTimeSheet(): void {
+    Keyboard.dismiss();
+    setIsTimeSheetVisible(true);
+  }
+
+  function handleSubmit(): void {
+    onSubmit();
+    Keyboard.dismiss();
+  }
+
+  const footer =
+    quietLine === null ? (
+      <>
+        {errorCode && <Notice tone="error" message={SAVE_ERROR_MESSAGES[errorCode]} />}
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            icon="time-outline"
+            label={timeLabel}
+            accessibilityLabel={`Time: ${timeLabel}`}
+            onPress={openTimeSheet}
+            style={styles.timeButton}
+          />
+          <Button
+            label="Save"
+            isDisabled={!hasRating(values)}
+            onPress={handleSubmit}
+            style={styles.saveButton}
+          />
+        </View>
+      </>
+    ) : (
+      <QuietLineMessage text={quietLine} />
+    );
+
+  return (
+    <>
+      <FormLayout footer={footer}>
+        {header}
+        <Card style={styles.fields}>
+          <ChoiceFields
+            mood={mood}
+            condition={condition}
+            tags={tags}
+            hasNote={note.trim() !== ''}
+            onAction={onAction}
+          />
+          <NoteField
+            value={note}
+            onFocus={() => onAction({ type: 'focusNote' })}
+            onChange={(text) => onAction({ type: 'setNote', note: text })}
+          />
+        </Card>
+      </FormLayout>
+      <EntryTimeSheet
+        isVisible={isTimeSheetVisible}
+        value={createdAt}
+        timeContext={timeContext}
+        onChange={(timestamp) => onAction({ type: 'setCreatedAt', createdAt: timestamp })}
+        onClose={() => setIsTimeSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: SPACE.md, justifyContent: 'space-around' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  timeButton: { maxWidth: '100%' },
+  saveButton: { flexGrow: 1 },
+});

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { CurrentReading } from './CurrentReading';
+import { PressureGauge } from './PressureGauge';
+import { PressureInfoSheet } from './PressureInfoSheet';
+import { RecentMovement } from './RecentMovement';
+import { SensorNotice } from './SensorNotice';
+import { DIMMED_OPACITY, MIN_TOUCH_TARGET, SPACE } from '../../constants/layout';
+import { COMPACT_MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/typography';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSetting } from '../../hooks/useSetting';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { ScalingPressable } from '../common/ScalingPressable';
+import { SectionLabel } from '../common/SectionLabel';
+
+/** Every state fits this height at the default text size, so the form below never shifts. */
+const CARD_MIN_HEIGHT = 210;
+
+export function PressureCard(): ReactElement {
+  const { sensorStatus, overview } = useStore(useServices().stores.pressure);
+  const unit = useSetting('unit');
+  const { fontScale } = useWindowDimensions();
+  const [isInfoVisible, setIsInfoVisible] = useState(false);
+  const isMeasuring = sensorStatus === 'measuring';
+  const fault = isMeasuring || sensorStatus === 'idle' ? null : sensorStatus;
+
+  return (
+    <Card isTinted style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <View style={styles.labelRow}>
+            <SectionLabel style={styles.label}>Air pressure</SectionLabel>
+            <ScalingPressable
+              role="button"
+              aria-label="About these readings"
+              onPress={() => setIsInfoVisible(true)}
+              style={styles.infoButton}
+            >
+              <Icon name="information-circle-outline" color="secondaryText" />
+            </ScalingPressable>
+          </View>
+          {fault ? (
+            <SensorNotice fault={fault} />
+          ) : (
+            <CurrentReading latest={overview.latest} isMeasuring={isMeasuring} />
+          )}
+        </View>
+        {fontScale <= COMPACT_MAX_FONT_SCALE && (
+          <View style={fault && styles.dimmed}>
+            <PressureGauge latest={fault ? null : overview.latest} unit={unit} />
+          </View>
+        )}
+      </View>
+      {!fault && <RecentMovement overview={overview} isMeasuring={isMeasuring} />}
+      <PressureInfoSheet isVisible={isInfoVisible} onClose={() => setIsInfoVisible(false)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center', minHeight: CARD_MIN_HEIGHT },
+  summary: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
+  text: { flex: 1 },
+  labelRow: { alignItems: 'center', flexDirection: 'row', zIndex: 1 },
+  label: { flexShrink: 1 },
+  // The negative margins give the button a full touch target without making the row taller.
+  infoButton: {
+    alignItems: 'center',
+    height: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    marginLeft: -SPACE.sm,
+    marginVertical: (TEXT_STYLES.sectionLabel.lineHeight - MIN_TOUCH_TARGET) / 2,
+    width: MIN_TOUCH_TARGET,
+  },
+  dimmed: { opacity: DIMMED_OPACITY },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import { type Trend, TREND_LABELS } from '../../domain/trend';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const ARROW_ROTATIONS = { rising: '-45deg', steady: '0deg', falling: '45deg' } as const;
+
+interface TrendBadgeProps {
+  trend: Trend;
+  /** Defaults to whether `trend` is unknown. */
+  isMuted?: boolean;
+}
+
+/** Rising and falling share one color, since neither is good or bad. */
+export function TrendBadge({
+  trend,
+  isMuted = trend === 'unknown',
+}: TrendBadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isMuted ? 'secondaryText' : 'accentText';
+  return (
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: isMuted ? colors.raisedSurface : colors.accentSurface },
+      ]}
+    >
+      {trend !== 'unknown' && (
+        <View style={{ transform: [{ rotate: ARROW_ROTATIONS[trend] }] }}>
+          <Icon name="arrow-forward" size="sm" color={color} />
+        </View>
+      )}
+      <AppText variant="caption" weight="semibold" color={color} style={styles.label}>
+        {TREND_LABELS[trend]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    borderRadius: RADIUS.full,
+    flexDirection: 'row',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.sm + SPACE.xxs,
+    paddingVertical: SPACE.xs,
+  },
+  label: { flexShrink: 1 },
+});

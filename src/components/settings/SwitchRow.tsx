@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+
+import { SettingsRow, type SettingsRowContent } from './SettingsRow';
+import { useTheme } from '../../contexts/ThemeContext';
+
+interface SwitchRowProps extends SettingsRowContent {
+  isOn: boolean;
+  isDisabled?: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({
+  isOn,
+  isDisabled,
+  onChange,
+  ...content
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <SettingsRow {...content}>
+      <Switch
+        aria-label={content.label}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.inactiveTrack, true: colors.accent }}
+        style={styles.switch}
+      />
+    </SettingsRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: { alignSelf: 'center' },
+});

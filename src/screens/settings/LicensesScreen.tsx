@@ -1,0 +1,4 @@
+/* eslint-disable -- UNIMPLEMENTED */
+export function LicensesScreen() {
+  return null;
+}
