@@ -1,0 +1,6 @@
+/* eslint-disable -- UNIMPLEMENTED */
+import type { PanelProps } from './PanelControls';
+
+export function NotificationPanel({ fakes }: PanelProps) {
+  return null;
+}

@@ -1,0 +1,34 @@
+import { createSensorScenario } from './coreScenarios';
+import type { Scenario } from './scenario';
+import type { LogEntry } from '../../src/domain/entry';
+import type { PressureReading } from '../../src/domain/reading';
+import { toTimestamp } from '../../src/domain/time';
+import { iosLocaleGateway } from '../../src/gateways/ios/locale';
+import { createEntry } from '../../test/fakes/records';
+
+/** What a browser test assigns to `globalThis.stillairScenario`. Times are in any ISO 8601 form. */
+export interface InjectedScenario {
+  sensorSamplesHPa?: number[] | null;
+  readings?: PressureReading[];
+  entries?: (Partial<LogEntry> & Pick<LogEntry, 'createdAt'>)[];
+}
+
+export function toScenario({
+  sensorSamplesHPa,
+  readings = [],
+  entries = [],
+}: InjectedScenario): Scenario {
+  return {
+    ...(sensorSamplesHPa !== undefined && createSensorScenario(sensorSamplesHPa)),
+    createData: () => ({
+      readings: readings.map((reading) => ({ ...reading, takenAt: toTimestamp(reading.takenAt) })),
+      entries: entries.map(({ createdAt, updatedAt = createdAt, ...fields }) =>
+        createEntry(createdAt, {
+          updatedAt: toTimestamp(updatedAt),
+          utcOffsetMinutes: iosLocaleGateway.getUtcOffsetMinutes(createdAt),
+          ...fields,
+        }),
+      ),
+    }),
+  };
+}

@@ -1,0 +1,4 @@
+/* eslint-disable -- UNIMPLEMENTED */
+import type { DeviceBackupGateway } from '../../src/gateways/deviceBackup';
+
+export class FakeDeviceBackupGateway implements DeviceBackupGateway {}

@@ -1,0 +1,9 @@
+import type { HapticEffect, HapticsGateway } from '../../src/gateways/haptics';
+
+export class FakeHapticsGateway implements HapticsGateway {
+  readonly playedEffects: HapticEffect[] = [];
+
+  playEffect(effect: HapticEffect): void {
+    this.playedEffects.push(effect);
+  }
+}

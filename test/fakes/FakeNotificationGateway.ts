@@ -1,0 +1,7 @@
+import type { NotificationGateway } from '../../src/gateways/notifications';
+
+export class FakeNotificationGateway implements NotificationGateway {
+  subscribeToTaps() {
+    return () => {};
+  }
+}

@@ -1,0 +1,4 @@
+/* eslint-disable -- UNIMPLEMENTED */
+import type { WidgetBridge } from '../../src/gateways/widget';
+
+export class FakeWidgetBridge implements WidgetBridge {}
