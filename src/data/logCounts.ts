@@ -1,0 +1,18 @@
+import type { SqlExecutor } from '../gateways/database';
+
+export interface LogCounts {
+  entryCount: number;
+  readingCount: number;
+}
+
+/** Scans an index of each table, so its cost grows with the log. */
+export async function countLogRecords(connection: SqlExecutor): Promise<LogCounts> {
+  const [counts] = await connection.selectRows<LogCounts>(
+    `SELECT (SELECT count(*) FROM entries) AS entryCount,
+       (SELECT count(*) FROM readings) AS readingCount`,
+  );
+  if (!counts) {
+    throw new Error('The count query must return one row, received none');
+  }
+  return counts;
+}
