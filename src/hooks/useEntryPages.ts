@@ -1,61 +1,63 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useLogQuery } from './useLogQuery';
+import { type LogQuery, useLogQuery } from './useLogQuery';
 import { useServices } from '../contexts/ServicesContext';
-import type { EntryWithReadings } from '../domain/entry';
+import type { EntryFilter } from '../domain/entryFilter';
+import {
+  appendNextPage,
+  type EntryPages,
+  loadFirstPages,
+  PAGE_SIZE,
+} from '../services/history/entryPages';
 
-export const PAGE_SIZE = 20;
-
-interface LoadedPages {
-  items: EntryWithReadings[];
-  hasNextPage: boolean;
-  hasNextPageFailed: boolean;
-}
-
-interface EntryPages {
-  pages: LoadedPages | undefined;
-  hasFailed: boolean;
-  retryQuery: () => void;
+export interface EntryPagesQuery extends LogQuery<EntryPages> {
   loadNextPage: () => void;
+  setFirstVisibleIndex: (index: number) => void;
 }
 
-/** Loads History page by page. After a change it reloads as many rows as were loaded, which keeps the scroll position. */
-export function useEntryPages(): EntryPages {
+/**
+ * Loads the entries that match `filter` page by page. After a change to the log it reloads the rows
+ * down to one page past the first visible one, which keeps the scroll position.
+ */
+export function useEntryPages(filter: EntryFilter): EntryPagesQuery {
   const { history } = useServices();
-  const rowLimit = useRef(PAGE_SIZE);
-  const [appended, setAppended] = useState<{ base: LoadedPages; pages: LoadedPages }>();
+  const firstVisibleIndex = useRef(0);
+  /** The pages that the latest next-page request extends. */
+  const requestedPages = useRef<EntryPages>(null);
+  const [appended, setAppended] = useState<{ firstPages: EntryPages; pages: EntryPages }>();
 
-  const {
-    data: base,
-    hasFailed,
-    retryQuery,
-  } = useLogQuery(
-    useCallback(async (): Promise<LoadedPages> => {
-      const limit = rowLimit.current;
-      const items = await history.loadPage({ cursor: null, limit });
-      return { items, hasNextPage: items.length === limit, hasNextPageFailed: false };
-    }, [history]),
+  // This effect precedes that of the query, so a new filter loads one page.
+  useEffect(() => {
+    firstVisibleIndex.current = 0;
+  }, [filter]);
+
+  const query = useLogQuery(
+    useCallback(
+      () => loadFirstPages(history, filter, firstVisibleIndex.current + PAGE_SIZE),
+      [filter, history],
+    ),
   );
+  const firstPages = query.data;
   // Pages that were appended to an earlier query result are outdated.
-  const pages = appended && appended.base === base ? appended.pages : base;
+  const pages = appended && appended.firstPages === firstPages ? appended.pages : firstPages;
 
   async function loadNextPage(): Promise<void> {
-    const cursor = pages?.items.at(-1)?.entry;
-    if (!base || !pages?.hasNextPage || !cursor) {
+    if (!firstPages || !pages?.hasNextPage || requestedPages.current === pages) {
       return;
     }
-    try {
-      const page = await history.loadPage({ cursor, limit: PAGE_SIZE });
-      const items = [...pages.items, ...page];
-      rowLimit.current = items.length;
-      setAppended({
-        base,
-        pages: { items, hasNextPage: page.length === PAGE_SIZE, hasNextPageFailed: false },
-      });
-    } catch {
-      setAppended({ base, pages: { ...pages, hasNextPageFailed: true } });
+    requestedPages.current = pages;
+    const extendedPages = await appendNextPage(history, pages);
+    if (requestedPages.current === pages) {
+      setAppended({ firstPages, pages: extendedPages });
     }
   }
 
-  return { pages, hasFailed, retryQuery, loadNextPage: () => void loadNextPage() };
+  return {
+    ...query,
+    data: pages,
+    loadNextPage: () => void loadNextPage(),
+    setFirstVisibleIndex: (index) => {
+      firstVisibleIndex.current = index;
+    },
+  };
 }

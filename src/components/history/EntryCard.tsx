@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { ConditionMeter } from './ConditionMeter';
 import { EntryAvatar } from './EntryAvatar';
 import { EntryCardPressure } from './EntryCardPressure';
+import { NoteExcerpt } from './NoteExcerpt';
 import { SymptomBadges } from './SymptomBadges';
 import { SPACE } from '../../constants/layout';
 import type { EntryWithReadings } from '../../domain/entry';
 import { describeEntry, formatCondition, formatMood } from '../../domain/entryDescription';
-import { getFirstLine } from '../../domain/note';
+import { getNoteExcerpt } from '../../domain/noteSearch';
 import { formatEntryTime } from '../../domain/timeFormat';
 import { useSetting } from '../../hooks/useSetting';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -21,18 +22,28 @@ import { ScalingPressable } from '../common/ScalingPressable';
 
 const AVATAR_SIZE = 42;
 
+interface EntryCardProps extends EntryWithReadings {
+  searchTerms: readonly string[];
+}
+
 /** A History row, which opens Entry detail. */
 export const EntryCard = memo(function EntryCard({
   entry,
   readings,
-}: EntryWithReadings): ReactElement {
+  searchTerms,
+}: EntryCardProps): ReactElement {
   const navigation = useNavigation<HistoryNavigation>();
   const unit = useSetting('unit');
   const timeContext = useTimeContext();
+  const excerpt = entry.note === null ? null : getNoteExcerpt(entry.note, searchTerms);
   return (
     <ScalingPressable
       role="button"
-      aria-label={describeEntry({ entry, readings }, unit, timeContext)}
+      aria-label={describeEntry(
+        { entry: { ...entry, note: excerpt }, readings },
+        unit,
+        timeContext,
+      )}
       onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id })}
     >
       <Card style={styles.card}>
@@ -56,7 +67,7 @@ export const EntryCard = memo(function EntryCard({
           </View>
         </View>
         {entry.tags.length > 0 && <SymptomBadges tags={entry.tags} />}
-        {entry.note !== null && <AppText numberOfLines={1}>{getFirstLine(entry.note)}</AppText>}
+        {excerpt !== null && <NoteExcerpt excerpt={excerpt} searchTerms={searchTerms} />}
         <Divider />
         <EntryCardPressure entry={entry} readings={readings} unit={unit} />
       </Card>

@@ -1,50 +1,60 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Chip } from '../../components/common/Chip';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ErrorState } from '../../components/common/ErrorState';
+import { CalendarView } from '../../components/calendar/CalendarView';
 import { LoadingState } from '../../components/common/LoadingState';
-import { Notice } from '../../components/common/Notice';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { TabScreen } from '../../components/common/TabScreen';
-import { EntryList } from '../../components/history/EntryList';
-import { GaugeDial } from '../../components/pressure/GaugeDial';
+import { FilterBar } from '../../components/filter/FilterBar';
+import { EmptyLogState } from '../../components/history/EmptyLogState';
+import { PagedEntryList } from '../../components/history/PagedEntryList';
+import { EMPTY_FILTER } from '../../domain/entryFilter';
 import { useEntryPages } from '../../hooks/useEntryPages';
+import { isLogEmpty } from '../../services/history/entryPages';
 
-const ILLUSTRATION_SIZE = 132;
+const VIEW_OPTIONS = [
+  { value: 'list', label: 'List' },
+  { value: 'calendar', label: 'Calendar' },
+] as const;
 
-function HistoryContent(): ReactElement {
-  const navigation = useNavigation();
-  const { pages, hasFailed, retryQuery, loadNextPage } = useEntryPages();
-
-  if (hasFailed) {
-    return <ErrorState title="Couldn't load your entries" onRetry={retryQuery} />;
-  }
-  if (!pages) {
-    return <LoadingState />;
-  }
-  if (pages.items.length === 0) {
-    return (
-      <EmptyState
-        illustration={<GaugeDial size={ILLUSTRATION_SIZE} needleAngle={0} />}
-        title="No entries yet. Log from the Now tab."
-        actionLabel="Go to Now"
-        onAction={() => navigation.navigate('Tabs', { screen: 'NowTab' })}
-      />
-    );
-  }
-  const footer = pages.hasNextPageFailed ? (
-    <Notice tone="error" message="Couldn't load older entries.">
-      <Chip role="button" label="Try again" onPress={loadNextPage} />
-    </Notice>
-  ) : null;
-  return <EntryList items={pages.items} footer={footer} onEndReached={loadNextPage} />;
-}
+type HistoryView = (typeof VIEW_OPTIONS)[number]['value'];
 
 export function HistoryScreen(): ReactElement {
+  const [view, setView] = useState<HistoryView>('list');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const query = useEntryPages(filter);
+  const pages = query.data;
+
+  if (!pages && !query.hasFailed) {
+    return (
+      <TabScreen title="History">
+        <LoadingState />
+      </TabScreen>
+    );
+  }
+  if (pages && isLogEmpty(pages)) {
+    // A filter that outlived the last entry would hide the next one.
+    if (filter !== EMPTY_FILTER) {
+      setFilter(EMPTY_FILTER);
+    }
+    return (
+      <TabScreen title="History">
+        <EmptyLogState />
+      </TabScreen>
+    );
+  }
   return (
-    <TabScreen title="History">
-      <HistoryContent />
+    <TabScreen
+      title="History"
+      accessory={
+        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      }
+    >
+      <FilterBar filter={filter} counts={pages?.counts ?? null} onChange={setFilter} />
+      {view === 'list' ? (
+        <PagedEntryList query={query} onClearFilter={() => setFilter(EMPTY_FILTER)} />
+      ) : (
+        <CalendarView filter={filter} />
+      )}
     </TabScreen>
   );
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_TARGET, RADIUS } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import { AccentFill } from '../common/AccentFill';
+import { Icon } from '../common/Icon';
+import { ScalingPressable } from '../common/ScalingPressable';
+
+interface FilterButtonProps {
+  selectedCount: number;
+  onPress: () => void;
+}
+
+export function FilterButton({ selectedCount, onPress }: FilterButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const isActive = selectedCount > 0;
+  return (
+    <ScalingPressable
+      role="button"
+      aria-label={isActive ? `Filters, ${selectedCount} active` : 'Filters'}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors.raisedSurface }]}
+    >
+      {isActive && <AccentFill />}
+      <Icon name="options-outline" color={isActive ? 'onAccentText' : 'text'} />
+    </ScalingPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    overflow: 'hidden',
+    width: MIN_TOUCH_TARGET,
+  },
+});
