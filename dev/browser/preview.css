@@ -58,6 +58,10 @@ html {
 }
 
 /* The rules below make the browser's controls resemble the native ones that they stand in for. */
+div:has(> div:nth-child(2) > h1[aria-level='1']) {
+  padding-inline: 8px;
+}
+
 body textarea {
   field-sizing: content;
 }

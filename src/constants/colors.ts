@@ -49,6 +49,8 @@ export const PALETTES: Record<ColorScheme, Palette> = { dark: DARK_PALETTE, ligh
 
 export const ACCENT_GRADIENT = ['#E0B854', '#C79B36'] as const;
 
+export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.25)';
+
 export const MOOD_FILLS: Record<Rating, string> = {
   1: '#9AA3F0',
   2: '#83B9E8',

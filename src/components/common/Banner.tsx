@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 
 import { Notice } from './Notice';
 import { ScalingPressable } from './ScalingPressable';
-import { MIN_TOUCH_TARGET, SPACE } from '../../constants/layout';
+import { FLOATING_SHADOW } from '../../constants/colors';
+import { RADIUS, SPACE } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { hideBanner } from '../../stores/storeActions';
 
@@ -44,5 +45,5 @@ export function Banner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   container: { left: SPACE.lg, position: 'absolute', right: SPACE.lg },
-  target: { minHeight: MIN_TOUCH_TARGET },
+  target: { borderRadius: RADIUS.control, boxShadow: FLOATING_SHADOW },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { RADIUS, SPACE } from '../../constants/layout';
+import { MIN_TOUCH_TARGET, RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
@@ -38,6 +38,12 @@ export function Notice({ tone, message, children }: NoticeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: RADIUS.control, flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md },
+  notice: {
+    borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    padding: SPACE.md,
+  },
   content: { alignItems: 'flex-start', flex: 1, gap: SPACE.xs },
 });

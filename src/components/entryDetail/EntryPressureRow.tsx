@@ -7,6 +7,8 @@ import { AppText } from '../common/AppText';
 import { ValueRow } from '../common/ValueRow';
 import { TrendBadge } from '../pressure/TrendBadge';
 
+const LABEL = 'Pressure at save';
+
 interface EntryPressureRowProps {
   entry: EntryPressure;
   description: string | null;
@@ -14,16 +16,15 @@ interface EntryPressureRowProps {
 
 export function EntryPressureRow({ entry, description }: EntryPressureRowProps): ReactElement {
   const unit = useSetting('unit');
+  if (entry.pressureHPa === null) {
+    return <ValueRow label={LABEL} description={description} value="Not recorded" />;
+  }
+  const hasTrend = entry.trend !== 'unknown';
+  const lines = [description, !hasTrend && 'Not enough data for a trend'];
   return (
-    <ValueRow label="Pressure at save" description={description}>
-      {entry.pressureHPa === null ? (
-        <AppText weight="medium">Not recorded</AppText>
-      ) : (
-        <>
-          <AppText weight="semibold">{formatPressure(entry.pressureHPa, unit)}</AppText>
-          <TrendBadge trend={entry.trend} />
-        </>
-      )}
+    <ValueRow label={LABEL} description={lines.filter(Boolean).join('\n')}>
+      <AppText weight="semibold">{formatPressure(entry.pressureHPa, unit)}</AppText>
+      {hasTrend && <TrendBadge trend={entry.trend} />}
     </ValueRow>
   );
 }

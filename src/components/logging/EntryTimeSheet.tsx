@@ -2,22 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useGateways } from '../../contexts/GatewaysContext';
-import { addMinutes, type Timestamp } from '../../domain/time';
+import type { Timestamp } from '../../domain/time';
 import type { TimeContext } from '../../domain/timeContext';
 import { getCurrentTimestamp } from '../../services/clock';
 import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
-import { ChipRow } from '../common/ChipRow';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
-
-const QUICK_OFFSETS = [
-  { label: '30 min ago', minutes: 30 },
-  { label: '1 h ago', minutes: 60 },
-  { label: '2 h ago', minutes: 120 },
-  { label: '4 h ago', minutes: 240 },
-  { label: '8 h ago', minutes: 480 },
-];
+import { QuickTimeGrid } from './QuickTimeGrid';
 
 interface EntryTimeSheetProps {
   isVisible: boolean;
@@ -48,17 +39,7 @@ export function EntryTimeSheet({
 
   return (
     <Sheet title="When was this?" isVisible={isVisible} onClose={onClose}>
-      <ChipRow>
-        <Chip role="button" label="Just now" onPress={() => selectAndClose(null)} />
-        {QUICK_OFFSETS.map(({ label, minutes }) => (
-          <Chip
-            key={label}
-            role="button"
-            label={label}
-            onPress={() => selectAndClose(addMinutes(getCurrentTimestamp(), -minutes))}
-          />
-        ))}
-      </ChipRow>
+      <QuickTimeGrid now={now} timeContext={timeContext} onSelect={selectAndClose} />
       <Section
         title="Or pick a time"
         footnote="The entry gets the pressure read in the 15 minutes before this time, if there is one."

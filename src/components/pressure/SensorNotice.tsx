@@ -59,5 +59,5 @@ export function SensorNotice({ fault }: SensorNoticeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start', gap: SPACE.xs, marginTop: SPACE.sm },
+  notice: { alignItems: 'flex-start', gap: SPACE.xs, marginRight: SPACE.xs, marginTop: SPACE.sm },
 });
