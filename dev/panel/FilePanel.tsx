@@ -1,6 +1,18 @@
-/* eslint-disable -- UNIMPLEMENTED */
-import type { PanelProps } from './PanelControls';
+import type { ReactElement } from 'react';
 
-export function FilePanel({ fakes }: PanelProps) {
-  return null;
+import { PanelCheckbox, PanelJson, type PanelProps, PanelSection } from './PanelControls';
+
+export function FilePanel({ fakes: { deviceBackup, files } }: PanelProps): ReactElement {
+  return (
+    <PanelSection title="Files and backups">
+      <PanelCheckbox label="Disk is full" fake={files} property="isDiskFull" />
+      <PanelCheckbox label="Backup exclusion fails" fake={deviceBackup} property="shouldFail" />
+      <PanelJson
+        value={{
+          isDatabaseExcluded: deviceBackup.isDatabaseExcluded,
+          cachedFiles: [...files.cachedFiles.values()].map((file) => file.name),
+        }}
+      />
+    </PanelSection>
+  );
 }

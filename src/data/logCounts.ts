@@ -16,3 +16,14 @@ export async function countLogRecords(connection: SqlExecutor): Promise<LogCount
   }
   return counts;
 }
+
+/** Reads at most `minimumCount` rows, whatever the size of the log. */
+export async function hasMinimumEntryCount(
+  connection: SqlExecutor,
+  minimumCount: number,
+): Promise<boolean> {
+  const rows = await connection.selectRows('SELECT id FROM entries ORDER BY createdAt LIMIT ?', [
+    minimumCount,
+  ]);
+  return rows.length === minimumCount;
+}

@@ -1,4 +1,61 @@
-/* eslint-disable -- UNIMPLEMENTED */
-export function DeviceBackupCard() {
-  return null;
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/layout';
+import { useServices } from '../../contexts/ServicesContext';
+import { useLogQuery } from '../../hooks/useLogQuery';
+import { useSetting } from '../../hooks/useSetting';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
+import { IconTile } from '../common/IconTile';
+
+function DeviceBackupPrompt(): ReactElement | null {
+  const { deviceBackup } = useServices();
+  const { data: hasEnoughEntries } = useLogQuery(
+    useCallback(() => deviceBackup.hasEnoughEntriesToPrompt(), [deviceBackup]),
+  );
+
+  if (!hasEnoughEntries) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <IconTile icon="cloud-outline" />
+        <AppText role="heading" weight="semibold" style={styles.title}>
+          Include your log in iPhone backups?
+        </AppText>
+      </View>
+      <AppText variant="caption" color="secondaryText">
+        {
+          "It's left out of iPhone and iCloud backups, so a new iPhone won't have it. You can change this in Settings."
+        }
+      </AppText>
+      <ChipRow>
+        <Chip
+          role="button"
+          label="Include in backups"
+          onPress={() => void deviceBackup.changeChoice('included')}
+        />
+        <Chip
+          role="button"
+          label="Leave it out"
+          onPress={() => void deviceBackup.changeChoice('excluded')}
+        />
+      </ChipRow>
+    </Card>
+  );
 }
+
+/** Asks whether iPhone backups may contain the log. Once answered, it runs no query. */
+export function DeviceBackupCard(): ReactElement | null {
+  return useSetting('deviceBackupChoice') === 'unanswered' ? <DeviceBackupPrompt /> : null;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md, marginBottom: SPACE.md, paddingVertical: SPACE.lg },
+  heading: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
+  title: { flex: 1 },
+});

@@ -1,4 +1,33 @@
-/* eslint-disable -- UNIMPLEMENTED */
-export function BackupScreen() {
-  return null;
+import { type ReactElement, useState } from 'react';
+
+import { DeviceBackupSection } from '../../components/backup/DeviceBackupSection';
+import { PickBackupButton } from '../../components/backup/PickBackupButton';
+import { RestoreFlow } from '../../components/backup/RestoreFlow';
+import { SaveBackupButton } from '../../components/backup/SaveBackupButton';
+import { IconDisc } from '../../components/common/IconDisc';
+import { IllustratedMessage } from '../../components/common/IllustratedMessage';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
+import { Section } from '../../components/common/Section';
+import type { Backup } from '../../services/backup/backupSchema';
+
+export function BackupScreen(): ReactElement {
+  const [pickedBackup, setPickedBackup] = useState<Backup | null>(null);
+
+  if (pickedBackup !== null) {
+    return <RestoreFlow backup={pickedBackup} onClose={() => setPickedBackup(null)} />;
+  }
+  return (
+    <ScreenScrollView>
+      <IllustratedMessage
+        illustration={<IconDisc icon="archive-outline" />}
+        title="Take your log with you"
+        description="One file holds your entries, pressure readings and display settings. Restore it here or on a new iPhone."
+      />
+      <Section footnote="Anyone who has the file can read it, so keep it somewhere private.">
+        <SaveBackupButton label="Save a backup file" variant="primary" />
+        <PickBackupButton onPick={setPickedBackup} />
+      </Section>
+      <DeviceBackupSection />
+    </ScreenScrollView>
+  );
 }

@@ -1,0 +1,15 @@
+import type { ProgressListener } from '../progress';
+
+/** Adds `recordCount` to the number of completed records. */
+export type ProgressCounter = (recordCount: number) => void;
+
+export function createProgressCounter(
+  totalCount: number,
+  onProgress: ProgressListener,
+): ProgressCounter {
+  let completedCount = 0;
+  return (recordCount) => {
+    completedCount += recordCount;
+    onProgress(completedCount / totalCount);
+  };
+}
