@@ -1,3 +1,28 @@
-import type { ScenarioMap } from './scenario';
+import type { FakeHealthGateway } from '../../test/fakes/FakeHealthGateway';
+import { generateSampleLog, LOG_SIZES } from '../sampleLog';
+import { seedHealth } from '../seedHealth';
+import { createRowStateLog } from './rowStates';
+import type { Scenario, ScenarioMap } from './scenario';
 
-export const healthScenarios: ScenarioMap = {};
+function createUnlinkedScenario(behavior: Partial<FakeHealthGateway>): Scenario {
+  return { configureFakes: ({ health }) => Object.assign(health, behavior) };
+}
+
+function createLinkedScenario(behavior: Partial<FakeHealthGateway> = {}): Scenario {
+  return { ...createUnlinkedScenario(behavior), prepareDatabase: seedHealth };
+}
+
+export const healthScenarios: ScenarioMap = {
+  'health-on': { ...createLinkedScenario(), createData: createRowStateLog },
+  'health-partial': createLinkedScenario({ authorizedKinds: ['headache', 'fatigue'] }),
+  'health-denied': createUnlinkedScenario({ authorizedKinds: [] }),
+  'health-revoked': createLinkedScenario({ authorizedKinds: [] }),
+  'health-request-failure': createUnlinkedScenario({ shouldFailAuthorization: true }),
+  'health-write-failure': createLinkedScenario({ shouldFailWrites: true }),
+  'health-delete-failure': createLinkedScenario({ shouldFailDeletes: true }),
+  'health-slow': createLinkedScenario({ latencyMs: 2000 }),
+  'health-ten-years': {
+    ...createLinkedScenario(),
+    createData: (now) => generateSampleLog(LOG_SIZES.tenYears, now),
+  },
+};

@@ -14,6 +14,7 @@ import { Card } from '../common/Card';
 import { RowGroup } from '../common/RowGroup';
 import { SectionLabel } from '../common/SectionLabel';
 import { ValueRow } from '../common/ValueRow';
+import { EntryHealthRow } from '../health/EntryHealthRow';
 import { ConditionMeter } from '../history/ConditionMeter';
 import { SymptomBadges } from '../history/SymptomBadges';
 
@@ -25,6 +26,7 @@ export function EntryFields({
   detail: { entry, attachedReading },
 }: EntryFieldsProps): ReactElement {
   const unit = useSetting('unit');
+  const wasHealthEverEnabled = useSetting('healthEverEnabled');
   const timeContext = getEntryTimeContext(entry, useTimeContext());
   const change =
     attachedReading &&
@@ -45,6 +47,7 @@ export function EntryFields({
         <ValueRow label="Symptoms" value={entry.tags.length === 0 ? 'None' : undefined}>
           <SymptomBadges tags={entry.tags} />
         </ValueRow>
+        {wasHealthEverEnabled && <EntryHealthRow entryId={entry.id} />}
       </RowGroup>
       {entry.note !== null && (
         <Card style={styles.note}>

@@ -1,4 +1,57 @@
-/* eslint-disable -- UNIMPLEMENTED */
-export function HealthLinkRow() {
-  return null;
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { HealthAccessNotice } from './HealthAccessNotice';
+import { SPACE } from '../../constants/layout';
+import { useServices } from '../../contexts/ServicesContext';
+import { HEALTH_KINDS } from '../../domain/health';
+import { formatHealthKinds } from '../../domain/healthDescription';
+import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
+import { Notice } from '../common/Notice';
+import { SwitchRow } from '../settings/SwitchRow';
+
+export function HealthLinkRow(): ReactElement {
+  const { health, settings } = useServices();
+  const authorizedKinds = useStore(health.authorization.store, (state) => state.authorizedKinds);
+  const { state: request, runTask } = useTask();
+  const isRequesting = request.status === 'running';
+  const isDenied = authorizedKinds.length === 0;
+  const isOn = useSetting('healthEnabled') && !isDenied;
+
+  function handleChange(shouldEnable: boolean): void {
+    if (shouldEnable) {
+      runTask(() => health.authorization.enableLink());
+    } else {
+      void settings.changeSettings({ healthEnabled: false });
+    }
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon="heart-outline"
+        label="Health link"
+        description={`Writes ${formatHealthKinds(isOn ? authorizedKinds : HEALTH_KINDS)} to Apple Health. Never reads.`}
+        isOn={isOn || isRequesting}
+        isDisabled={isRequesting}
+        onChange={handleChange}
+      />
+      {request.status === 'failed' && (
+        <View style={styles.notice}>
+          <Notice tone="error" message="Couldn't reach Health. Please try again." />
+        </View>
+      )}
+      {isDenied && (
+        <View style={styles.notice}>
+          <HealthAccessNotice message="Health access is off. Allow it, then turn on the link." />
+        </View>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
+});

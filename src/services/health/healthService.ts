@@ -1,8 +1,25 @@
+import { listLinkedKindsOfEntry } from '../../data/healthLinkRepository';
+import {
+  enqueueHealthOperations,
+  enqueueRemovalOfAllSamples,
+  listHealthOperationsOfEntry,
+} from '../../data/healthOperationRepository';
 import type { LogEntry } from '../../domain/entry';
+import { type HealthOperation, planHealthOperations } from '../../domain/health';
+import type { EntryHealthStatus } from '../../domain/healthDescription';
 import type { SqlExecutor } from '../../gateways/database';
+import { runWhileInForeground } from '../foreground';
 import type { ServiceContext, Startable } from '../serviceContext';
+import type { SettingsService } from '../settingsService';
+import { createHealthAuthorization, type HealthAuthorization } from './healthAuthorization';
+import { createHealthWorker, type HealthWorker } from './healthWorker';
 
-export interface HealthService extends Startable {
+/**
+ * Keeps Health in step with the log. The `record` methods only store pending operations and never
+ * call Health. A sync applies them on entering the foreground and whenever the entries change.
+ */
+export interface HealthService extends Startable, Omit<HealthWorker, 'scheduleSync'> {
+  authorization: HealthAuthorization;
   /** Call inside the transaction of a save (`previous` is null), an edit or a delete (`current` is null). */
   recordEntryChange(
     connection: SqlExecutor,
@@ -14,12 +31,74 @@ export interface HealthService extends Startable {
     connection: SqlExecutor,
     changes: readonly { previous: LogEntry; current: LogEntry }[],
   ): Promise<void>;
+  /** Call inside the transaction that deletes every entry, before the deletion. */
+  recordLogDeletion(connection: SqlExecutor): Promise<void>;
+  loadEntryStatus(entryId: string): Promise<EntryHealthStatus>;
 }
 
-export function createHealthService(context: ServiceContext, settings: unknown): HealthService {
+export function createHealthService(
+  context: ServiceContext,
+  settings: SettingsService,
+): HealthService {
+  const { database, gateways, stores } = context;
+  const authorization = createHealthAuthorization(context, settings);
+  const { scheduleSync, waitForSync, subscribeToSyncs } = createHealthWorker(
+    context,
+    authorization,
+  );
+
+  async function recordOperations(
+    connection: SqlExecutor,
+    operations: readonly HealthOperation[],
+  ): Promise<void> {
+    if (stores.settings.getState().healthEverEnabled && operations.length > 0) {
+      await enqueueHealthOperations(connection, operations);
+    }
+  }
+
   return {
-    start: () => () => {},
-    recordEntryChange: async () => {},
-    recordOverwrittenEntries: async () => {},
+    authorization,
+    waitForSync,
+    subscribeToSyncs,
+
+    recordEntryChange(connection, previous, current) {
+      const { authorizedKinds } = authorization.store.getState();
+      const writableKinds = stores.settings.getState().healthEnabled ? authorizedKinds : [];
+      const operations = planHealthOperations({ previous, current }, writableKinds);
+      return recordOperations(connection, operations);
+    },
+
+    recordOverwrittenEntries(connection, changes) {
+      const removals = changes.flatMap((change) => planHealthOperations(change, []));
+      return recordOperations(connection, removals);
+    },
+
+    async recordLogDeletion(connection) {
+      if (stores.settings.getState().healthEverEnabled) {
+        await enqueueRemovalOfAllSamples(connection);
+      }
+    },
+
+    loadEntryStatus: (entryId) =>
+      database.runTransaction(async (connection) => ({
+        linkedKinds: await listLinkedKindsOfEntry(connection, entryId),
+        pendingOperations: await listHealthOperationsOfEntry(connection, entryId),
+      })),
+
+    start() {
+      const abortController = new AbortController();
+      const unsubscribeFromLog = stores.log.subscribe(() => scheduleSync(abortController.signal));
+      const stopForegroundChecks = runWhileInForeground(gateways.lifecycle, () => {
+        authorization.refreshAuthorization();
+        scheduleSync(abortController.signal);
+        // A sync continues in the background, since users often leave right after saving.
+        return () => undefined;
+      });
+      return () => {
+        unsubscribeFromLog();
+        stopForegroundChecks();
+        abortController.abort();
+      };
+    },
   };
 }
