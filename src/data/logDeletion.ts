@@ -1,0 +1,16 @@
+import { BATCH_SIZE } from './batches';
+import type { SqlExecutor } from '../gateways/database';
+
+/** In deletion order: an entry references its reading. Health links cascade from entries. */
+export const LOG_TABLES = ['entries', 'readings'] as const;
+
+/** Deletes up to `BATCH_SIZE` rows of `table` and returns their number. */
+export function deleteRowBatch(
+  connection: SqlExecutor,
+  table: (typeof LOG_TABLES)[number],
+): Promise<number> {
+  return connection.runStatement(
+    `DELETE FROM ${table} WHERE rowid IN (SELECT rowid FROM ${table} ORDER BY rowid LIMIT ?)`,
+    [BATCH_SIZE],
+  );
+}
