@@ -1,0 +1,13 @@
+import { formatInteger } from '../../domain/countFormat';
+import { MAX_REPORT_ENTRY_COUNT, type ReportErrorCode } from '../../domain/report';
+
+const ENTRY_LIMIT_TEXT = `${formatInteger(MAX_REPORT_ENTRY_COUNT)} entries`;
+
+export const REPORT_LIMITS_TEXT = `One report holds up to a year and ${ENTRY_LIMIT_TEXT}.`;
+
+export const REPORT_ERROR_MESSAGES: Record<ReportErrorCode, string> = {
+  reversedRange: 'The start date is after the end date. Change one of them.',
+  tooManyDays: 'This period is longer than a year. Choose a shorter one.',
+  noEntries: 'No entries in this period. Choose other dates, or log from the Now tab.',
+  tooManyEntries: `This period has more than ${ENTRY_LIMIT_TEXT}. Choose a shorter one.`,
+};

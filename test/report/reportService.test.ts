@@ -1,0 +1,36 @@
+import { createServices } from '../../src/services/createServices';
+import { createDevice, NOW } from '../createDevice';
+import { createEntry } from '../fakes/records';
+
+async function createReportDevice() {
+  const device = await createDevice({ entries: [createEntry(NOW)] });
+  const { report } = await createServices(device.gateways);
+  await jest.advanceTimersByTimeAsync(0);
+  const shareReport = (startDate: string, endDate: string) =>
+    report.shareReport({ dateRange: { startDate, endDate }, shouldIncludeNotes: false }, jest.fn());
+  return { ...device, shareReport };
+}
+
+test.each([
+  ['2027-01-09', '2027-01-08', 'reversedRange'],
+  ['2017-01-09', '2027-01-09', 'tooManyDays'],
+  ['2027-01-01', '2027-01-08', 'noEntries'],
+])('rejects %s to %s with %s', async (startDate, endDate, errorCode) => {
+  const { shareReport } = await createReportDevice();
+
+  await expect(shareReport(startDate, endDate)).rejects.toThrow(errorCode);
+});
+
+test('scans neither the entries nor the readings', async () => {
+  const { fakes, sqlite, shareReport } = await createReportDevice();
+  const onStatement = jest.spyOn(fakes.database, 'onStatement');
+
+  await shareReport('2027-01-01', '2027-01-09');
+
+  const queryPlans = onStatement.mock.calls
+    .flatMap(([sql, parameters]) => sqlite.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters))
+    .map((step) => step.detail)
+    .join('\n');
+  expect(queryPlans).toContain('entriesByLocalDate');
+  expect(queryPlans).not.toMatch(/SCAN (entries|readings)/);
+});
