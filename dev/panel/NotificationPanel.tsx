@@ -1,6 +1,36 @@
-/* eslint-disable -- UNIMPLEMENTED */
-import type { PanelProps } from './PanelControls';
+import type { ReactElement } from 'react';
 
-export function NotificationPanel({ fakes }: PanelProps) {
-  return null;
+import {
+  PanelCheckbox,
+  PanelJson,
+  type PanelProps,
+  PanelSection,
+  PanelSelect,
+} from './PanelControls';
+
+const PERMISSION_OPTIONS = {
+  'Not requested': 'undetermined',
+  Granted: 'granted',
+  Denied: 'denied',
+} as const;
+
+export function NotificationPanel({ fakes: { notifications } }: PanelProps): ReactElement {
+  return (
+    <PanelSection title="Notifications">
+      <PanelSelect
+        label="Permission"
+        fake={notifications}
+        property="permission"
+        options={PERMISSION_OPTIONS}
+      />
+      <PanelCheckbox
+        label="Grant when requested"
+        fake={notifications}
+        property="shouldGrantPermission"
+      />
+      <PanelCheckbox label="Notification calls fail" fake={notifications} property="shouldFail" />
+      <button onClick={() => notifications.tapNotification()}>Tap a notification</button>
+      <PanelJson value={[...notifications.pendingNotifications.values()]} />
+    </PanelSection>
+  );
 }

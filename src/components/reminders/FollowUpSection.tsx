@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { FOLLOW_UP_EXCLUSION_MINUTES } from '../../domain/reminderSchedule';
+import { formatHourOfDay, NIGHT_END, NIGHT_START } from '../../domain/reminderTimes';
+import { useOptimisticSwitch } from '../../hooks/useOptimisticSwitch';
+import { useSetting } from '../../hooks/useSetting';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { SettingsSection } from '../settings/SettingsSection';
+import { SwitchRow } from '../settings/SwitchRow';
+
+export function FollowUpSection(): ReactElement {
+  const { reminders } = useServices();
+  const switchProps = useOptimisticSwitch(useSetting('followUpEnabled'), (isOn) =>
+    reminders.setFollowUpEnabled(isOn),
+  );
+  const timeContext = useTimeContext();
+  const nightStart = formatHourOfDay(NIGHT_START, timeContext);
+  const nightEnd = formatHourOfDay(NIGHT_END, timeContext);
+  return (
+    <SettingsSection
+      title="After an entry"
+      footnote={`Skipped from ${nightStart} to ${nightEnd}, and within ${FOLLOW_UP_EXCLUSION_MINUTES} minutes of a daily reminder.`}
+    >
+      <SwitchRow
+        icon="timer-outline"
+        label="Follow-up"
+        description="3 hours after you last save"
+        {...switchProps}
+      />
+    </SettingsSection>
+  );
+}
