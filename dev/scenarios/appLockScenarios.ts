@@ -1,3 +1,18 @@
-import type { ScenarioMap } from './scenario';
+import { createDefaultLog, type Scenario, type ScenarioMap } from './scenario';
+import type { FakeAuthenticationGateway } from '../../test/fakes/FakeAuthenticationGateway';
 
-export const appLockScenarios: ScenarioMap = {};
+function createLockScenario(overrides: Partial<FakeAuthenticationGateway>): Scenario {
+  return {
+    createData: (now) => ({ ...createDefaultLog(now), settings: { appLockEnabled: true } }),
+    configureFakes: ({ authentication }) => Object.assign(authentication, overrides),
+  };
+}
+
+export const appLockScenarios: ScenarioMap = {
+  'lock-unlocked': createLockScenario({}),
+  'lock-face-id': createLockScenario({ queuedOutcomes: ['canceled'] }),
+  'lock-touch-id': createLockScenario({ method: 'touchId', queuedOutcomes: ['canceled'] }),
+  'lock-passcode': createLockScenario({ method: 'passcode', queuedOutcomes: ['canceled'] }),
+  'lock-failed': createLockScenario({ queuedOutcomes: ['failed'] }),
+  'lock-no-passcode': createLockScenario({ method: 'none' }),
+};

@@ -1,4 +1,26 @@
-/* eslint-disable -- UNIMPLEMENTED */
-export function AppLockRow() {
-  return null;
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { METHOD_LABELS } from './methodLabels';
+import { useServices } from '../../contexts/ServicesContext';
+import { useOptimisticSwitch } from '../../hooks/useOptimisticSwitch';
+import { useSetting } from '../../hooks/useSetting';
+import { SwitchRow } from '../settings/SwitchRow';
+
+export function AppLockRow(): ReactElement {
+  const { appLock } = useServices();
+  const method = useStore(appLock.store, (state) => state.method);
+  const switchProps = useOptimisticSwitch(useSetting('appLockEnabled'), (isOn) =>
+    appLock.setAppLockEnabled(isOn),
+  );
+  const hasPasscode = method !== 'none';
+  return (
+    <SwitchRow
+      icon="lock-closed-outline"
+      label={`Lock with ${METHOD_LABELS[method].name}`}
+      description={hasPasscode ? undefined : 'First set an iPhone passcode in the Settings app.'}
+      isDisabled={!hasPasscode}
+      {...switchProps}
+    />
+  );
 }
