@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BUTTON_HEIGHT, MIN_TOUCH_TARGET, SPACE } from '../../constants/layout';
+import { BUTTON_HEIGHT, SPACE } from '../../constants/layout';
 import { useGateways } from '../../contexts/GatewaysContext';
 import {
   type DayPeriod,
@@ -12,9 +12,9 @@ import {
 } from '../../domain/reminderTimes';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import type { IconName } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
-import { ScalingPressable } from '../common/ScalingPressable';
 
 const PERIOD_ICONS: Record<DayPeriod, IconName> = {
   morning: 'cafe-outline',
@@ -59,14 +59,12 @@ export function ReminderTimeRow({
           </AppText>
         )}
       </View>
-      <ScalingPressable
-        role="button"
-        aria-label={`Remove reminder ${rowNumber}`}
+      <IconButton
+        label={`Remove reminder ${rowNumber}`}
+        icon="trash-outline"
+        color="secondaryText"
         onPress={onRemove}
-        style={styles.removeButton}
-      >
-        <Icon name="remove-circle-outline" size="lg" color="secondaryText" />
-      </ScalingPressable>
+      />
     </View>
   );
 }
@@ -87,11 +85,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginLeft: SPACE.md,
-  },
-  removeButton: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_TARGET,
-    minWidth: MIN_TOUCH_TARGET,
   },
 });
