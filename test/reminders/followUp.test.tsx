@@ -10,6 +10,7 @@ import {
   setSwitch,
 } from '../actions';
 import { getTimeBeforeNow, NOW } from '../createDevice';
+import { deleteAllData } from '../deleteAll/deleteAllActions';
 import { renderApp } from '../renderApp';
 import {
   createDailySettings,
@@ -107,6 +108,18 @@ test('is canceled when switched off during a slow scheduling call', async () => 
   await advanceTime(1000);
 
   expect(getPendingReminders(fakes)).toEqual([]);
+});
+
+test('is canceled by Delete all, while the daily reminders stay', async () => {
+  const { fakes } = await renderAppWithPermission({
+    ...createDailySettings([8]),
+    followUpEnabled: true,
+  });
+  await saveEntry({ mood: 3 });
+
+  await deleteAllData();
+
+  expect(getPendingReminders(fakes)).toEqual(['daily 08:00']);
 });
 
 test('causes no notification call on Save while it is off', async () => {
