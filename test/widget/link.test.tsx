@@ -46,10 +46,13 @@ test.each([
   expect(screen.getByRole('heading', { name: 'Now' })).toBeOnTheScreen();
 });
 
-test('closes a sheet of another screen', async () => {
+test.each([
+  ['History', () => openTab('History'), 'Filters'],
+  ['Edit', openEditor, /^Time:/],
+])('closes a sheet over %s', async (_screenName, openScreen, sheetButtonName) => {
   const { fakes } = await renderAppWithEntry();
-  await openEditor();
-  await pressButton(/^Time:/);
+  await openScreen();
+  await pressButton(sheetButtonName);
 
   await tapWidget(fakes);
 
