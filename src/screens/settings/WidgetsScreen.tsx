@@ -10,7 +10,7 @@ import { HomeScreenPicture } from '../../components/widgets/HomeScreenPicture';
 import { LockScreenPicture } from '../../components/widgets/LockScreenPicture';
 import { SPACE } from '../../constants/layout';
 import type { WidgetState } from '../../domain/widgetSnapshot';
-import { useWidgetPreview } from '../../hooks/useWidgetPreview';
+import { useWidgetPictures } from '../../hooks/useWidgetPictures';
 
 const STATE_OPTIONS = [
   { value: 'fresh', label: 'Fresh' },
@@ -45,7 +45,7 @@ const HELP_TOPICS: Topic[] = [
 ];
 
 export function WidgetsScreen(): ReactElement {
-  const { state, selectState, content, isExample } = useWidgetPreview();
+  const { state, selectState, content, isExample } = useWidgetPictures();
   const titleSuffix = isExample ? ' · Example' : '';
   return (
     <ScreenScrollView>

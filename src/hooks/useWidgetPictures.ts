@@ -9,7 +9,7 @@ import { createWidgetSnapshot, getWidgetState, type WidgetState } from '../domai
 
 const EXAMPLE_HPA = 1013.2;
 
-interface WidgetPreview {
+interface WidgetPictures {
   state: WidgetState;
   selectState: (state: WidgetState) => void;
   /** null in the empty state. */
@@ -19,7 +19,7 @@ interface WidgetPreview {
 }
 
 /** Previews the latest reading in the widgets' current state, until another state is selected. */
-export function useWidgetPreview(): WidgetPreview {
+export function useWidgetPictures(): WidgetPictures {
   const { latest, window } = useStore(useServices().stores.pressure, ({ overview }) => overview);
   const unit = useSetting('unit');
   const timeContext = useTimeContext();
