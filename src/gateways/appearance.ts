@@ -5,6 +5,6 @@ export interface AppearanceGateway {
   /** Returns the scheme in effect: the preference, or the system's scheme. */
   getColorScheme: () => ColorScheme;
   /** Also applies to native views, such as alerts, keyboards and pickers. */
-  setPreference: (preference: AppearancePreference) => void;
+  applyPreference: (preference: AppearancePreference) => void;
   subscribe: (listener: () => void) => Unsubscribe;
 }

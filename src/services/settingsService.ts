@@ -26,10 +26,10 @@ export function createSettingsService({
     },
 
     start() {
-      gateways.appearance.setPreference(stores.settings.getState().appearance);
+      gateways.appearance.applyPreference(stores.settings.getState().appearance);
       return stores.settings.subscribe(({ appearance }, previous) => {
         if (appearance !== previous.appearance) {
-          gateways.appearance.setPreference(appearance);
+          gateways.appearance.applyPreference(appearance);
         }
       });
     },

@@ -11,7 +11,7 @@ export class FakeAppearanceGateway implements AppearanceGateway {
   readonly getColorScheme = (): ColorScheme =>
     this.preference === 'system' ? this.systemColorScheme : this.preference;
 
-  readonly setPreference = (preference: AppearancePreference): void => {
+  readonly applyPreference = (preference: AppearancePreference): void => {
     this.preference = preference;
     this.changes.emit();
   };

@@ -47,6 +47,7 @@ test.each([
 });
 
 test.each([
+  ['Now', () => openTab('Now'), 'About these readings'],
   ['History', () => openTab('History'), 'Filters'],
   ['Edit', openEditor, /^Time:/],
 ])('closes a sheet over %s', async (_screenName, openScreen, sheetButtonName) => {

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TrendArrow } from './TrendArrow';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { type Trend, TREND_LABELS } from '../../domain/trend';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-
-const ARROW_ROTATIONS = { rising: '-45deg', steady: '0deg', falling: '45deg' } as const;
 
 interface TrendBadgeProps {
   trend: Trend;
@@ -29,11 +27,7 @@ export function TrendBadge({
         { backgroundColor: isMuted ? colors.raisedSurface : colors.accentSurface },
       ]}
     >
-      {trend !== 'unknown' && (
-        <View style={{ transform: [{ rotate: ARROW_ROTATIONS[trend] }] }}>
-          <Icon name="arrow-forward" size="sm" color={color} />
-        </View>
-      )}
+      <TrendArrow trend={trend} color={color} />
       <AppText variant="caption" weight="semibold" color={color} style={styles.label}>
         {TREND_LABELS[trend]}
       </AppText>

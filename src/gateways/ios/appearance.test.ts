@@ -9,7 +9,7 @@ test.each([
 ])('applies the preference %s as the native scheme %s', (preference, expected) => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
 
-  iosAppearanceGateway.setPreference(preference);
+  iosAppearanceGateway.applyPreference(preference);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

@@ -5,7 +5,7 @@ import type { AppearanceGateway } from '../appearance';
 export const iosAppearanceGateway: AppearanceGateway = {
   getColorScheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
 
-  setPreference: (preference) =>
+  applyPreference: (preference) =>
     Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
 
   subscribe(listener) {

@@ -34,7 +34,7 @@ export function PressureUnitScreen(): ReactElement {
       >
         <Card>
           <Picker
-            aria-label="Pressure unit"
+            accessibilityLabel="Pressure unit"
             selectedValue={selectedUnit}
             onValueChange={(unit) => void settings.changeSettings({ unit })}
             itemStyle={{ color: colors.text }}
