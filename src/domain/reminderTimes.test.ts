@@ -1,4 +1,5 @@
 import {
+  countDailyTrends,
   findTrendPairs,
   getDayPeriod,
   getMinuteOfDay,
@@ -64,3 +65,7 @@ test.each([149, 150, 180, 210, 211])(
     expect(findTrendPairs(times)).toEqual(expectedPairs);
   },
 );
+
+test('counts one trend for a time that pairs with two earlier ones', () => {
+  expect(countDailyTrends(['09:00', '09:15', '12:00'].map(parseTime))).toBe(1);
+});

@@ -78,3 +78,8 @@ export function findTrendPairs(times: readonly MinuteOfDay[]): [MinuteOfDay, Min
       Math.abs(later - earlier - REMINDER_INTERVAL_MINUTES) <= INTERVAL_TOLERANCE_MINUTES,
   );
 }
+
+/** Returns how many of `times` would get a trend from an earlier one. */
+export function countDailyTrends(times: readonly MinuteOfDay[]): number {
+  return new Set(findTrendPairs(times).map(([, later]) => later)).size;
+}

@@ -111,7 +111,7 @@ test('restores the previous times when switched on again', async () => {
   expect(getPendingReminders(fakes)).toEqual(['daily 08:00', 'daily 20:00']);
 });
 
-test('counts the pairs of times that give a trend', async () => {
+test('shows how many trends the times can give', async () => {
   await openRemindersWithHours([8, 11, 15]);
 
   expect(screen.getByText('Your times can give 1 trend a day')).toBeOnTheScreen();

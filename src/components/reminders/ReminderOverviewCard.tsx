@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ReminderTimeline } from './ReminderTimeline';
 import { SPACE } from '../../constants/layout';
 import { formatCount } from '../../domain/countFormat';
-import { findTrendPairs, PRESET_REMINDER_TIMES } from '../../domain/reminderTimes';
+import { countDailyTrends, PRESET_REMINDER_TIMES } from '../../domain/reminderTimes';
 import { useSetting } from '../../hooks/useSetting';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -36,9 +36,7 @@ export function ReminderOverviewCard(): ReactElement {
         color={isExample ? 'secondaryText' : 'accentText'}
         style={styles.caption}
       >
-        {isExample
-          ? 'Example: each arc is a trend'
-          : describeTrendCount(findTrendPairs(times).length)}
+        {isExample ? 'Example: each arc is a trend' : describeTrendCount(countDailyTrends(times))}
       </AppText>
     </Card>
   );
