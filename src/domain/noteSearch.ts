@@ -16,23 +16,26 @@ export function splitIntoWords(text: string): string[] {
   return text.match(WORD_PATTERN) ?? [];
 }
 
-export function containsSearchTerm(word: string, searchTerms: readonly string[]): boolean {
-  const normalizedWord = normalizeSearchText(word);
-  return searchTerms.some((term) => normalizedWord.includes(term));
+export function containsSearchTerm(text: string, searchTerms: readonly string[]): boolean {
+  return searchTerms.some((term) => normalizeSearchText(text).includes(term));
 }
 
-/** Returns the first line of `note`, or during a search the text from just before its first match. */
+/** Returns the first line of `note` that has a match, from just before it, or else the first line. */
 export function getNoteExcerpt(note: string, searchTerms: readonly string[]): string {
-  if (searchTerms.length === 0) {
-    return getFirstLine(note);
+  const firstLine = getFirstLine(note);
+  const line = note.split(/[\r\n]/).find((other) => containsSearchTerm(other, searchTerms));
+  if (line === undefined) {
+    return firstLine;
   }
-  const words = splitIntoWords(note.replace(/\s+/g, ' '));
-  const matchIndex = words.findIndex((word) => containsSearchTerm(word, searchTerms));
-  if (matchIndex === -1) {
-    return getFirstLine(note);
-  }
+  const words = splitIntoWords(line);
+  // A term that spans CJK punctuation matches no single word.
+  const matchIndex = Math.max(
+    0,
+    words.findIndex((word) => containsSearchTerm(word, searchTerms)),
+  );
   const startIndex = words.findIndex(
     (_, index) => words.slice(index, matchIndex).join('').length <= MAX_CONTEXT_LENGTH,
   );
-  return `${startIndex > 0 ? '…' : ''}${words.slice(startIndex).join('')}`;
+  const excerpt = words.slice(startIndex).join('');
+  return excerpt === firstLine ? excerpt : `…${excerpt}`;
 }

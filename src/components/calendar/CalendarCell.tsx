@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { ScalingPressable } from '../common/ScalingPressable';
 
 /** Fits a day with two rows of dots. */
-const MIN_CELL_HEIGHT = 48;
+const MIN_CELL_HEIGHT = 50;
 
 interface CalendarCellProps {
   label: string;
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH,
+    flexGrow: 1,
     minHeight: MIN_CELL_HEIGHT,
     paddingVertical: SPACE.xxs,
   },

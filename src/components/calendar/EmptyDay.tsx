@@ -28,12 +28,6 @@ export function EmptyDay({ date, isFiltered }: EmptyDayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACE.md,
-    marginBottom: SPACE.md,
-    paddingVertical: SPACE.lg,
-  },
+  card: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.lg },
   message: { flex: 1 },
 });

@@ -71,6 +71,7 @@ export function EntryList({
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.item}
       contentContainerStyle={styles.content}
     />
   );
