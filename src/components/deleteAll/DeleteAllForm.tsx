@@ -53,7 +53,7 @@ export function DeleteAllForm({ onConfirm }: DeleteAllFormProps): ReactElement {
       <IllustratedMessage
         illustration={<IconDisc icon="trash-outline" isDestructive />}
         title="This can’t be undone"
-        description="Your whole log is erased. Your settings stay."
+        description="Your log will be erased. Your settings stay."
       />
       <RowGroup>
         <ValueRow label="Entries" value={formatInteger(entryCount)} />

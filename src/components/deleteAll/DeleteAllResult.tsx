@@ -13,8 +13,7 @@ const FAILURE_MESSAGES: Record<CleanupFailure, string> = {
     "Couldn't remove the temporary copies of your exports. Stillair will try again the next time it starts.",
   healthFailed:
     'Some samples are still in Health. Stillair will try again the next time you open it.',
-  healthDenied:
-    'Some samples are still in Health because access is off. Allow it, and Stillair will remove them.',
+  healthDenied: 'Some samples are still in Health because access is off. Allow it to remove them.',
 };
 
 interface DeleteAllResultProps {

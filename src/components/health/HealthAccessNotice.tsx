@@ -15,7 +15,7 @@ export function HealthAccessNotice({ message }: HealthAccessNoticeProps): ReactE
   return (
     <Notice tone="info" message={message}>
       <AppText variant="caption" color="secondaryText">
-        {'In the Settings app, go to Privacy & Security › Health › Stillair.'}
+        In Settings, go to Privacy & Security › Health › Stillair.
       </AppText>
       <Chip role="button" label="Open Settings" onPress={() => links.openSystemSettings()} />
     </Notice>

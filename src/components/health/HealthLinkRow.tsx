@@ -45,7 +45,7 @@ export function HealthLinkRow(): ReactElement {
       )}
       {isDenied && (
         <View style={styles.notice}>
-          <HealthAccessNotice message="Health access is off. Allow it, then turn on the link." />
+          <HealthAccessNotice message="Health access is off. Allow it for Stillair, then turn the link on again." />
         </View>
       )}
     </>
