@@ -54,6 +54,15 @@ describe('the confirmation', () => {
     expect(screen.getByRole('button', { name: 'Delete all data', disabled })).toBeOnTheScreen();
   });
 
+  test('offers a backup file first', async () => {
+    const { fakes } = await renderApp(log);
+    await openDeleteAll();
+
+    await pressButton('Save a backup file first');
+
+    expect(fakes.files.sharedFiles[0].text).toContain('private note');
+  });
+
   test('deletes nothing on Cancel', async () => {
     const { sqlite } = await renderApp(log);
     await openDeleteAll();
@@ -172,6 +181,15 @@ describe('afterwards', () => {
     await openTab('History');
 
     expect(screen.getByText('No entries yet. Log from the Now tab.')).toBeOnTheScreen();
+  });
+
+  test('clears the widget snapshot', async () => {
+    const { fakes } = await renderApp(log);
+    expect(fakes.widget.snapshot).toMatchObject({ hPa: 998.4 });
+
+    await deleteAllData();
+
+    expect(fakes.widget.snapshot).toBeNull();
   });
 
   test('leaves no cached export', async () => {
