@@ -68,6 +68,7 @@ export function DeleteAllForm({ onConfirm }: DeleteAllFormProps): ReactElement {
       <Section title={CONFIRMATION_LABEL}>
         <TextField
           label={CONFIRMATION_LABEL}
+          placeholder={CONFIRMATION_WORD}
           value={typedText}
           onChangeText={handleChangeText}
           autoCapitalize="characters"
