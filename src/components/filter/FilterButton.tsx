@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_TARGET, RADIUS } from '../../constants/layout';
+import { MIN_TOUCH_TARGET, RADIUS, SPACE } from '../../constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AccentFill } from '../common/AccentFill';
+import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ScalingPressable } from '../common/ScalingPressable';
 
@@ -24,6 +26,15 @@ export function FilterButton({ selectedCount, onPress }: FilterButtonProps): Rea
     >
       {isActive && <AccentFill />}
       <Icon name="options-outline" color={isActive ? 'onAccentText' : 'text'} />
+      {isActive && (
+        <AppText
+          weight="semibold"
+          color="onAccentText"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {selectedCount}
+        </AppText>
+      )}
     </ScalingPressable>
   );
 }
@@ -32,9 +43,12 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    gap: SPACE.xs,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
     overflow: 'hidden',
-    width: MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACE.md,
   },
 });
