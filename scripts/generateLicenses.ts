@@ -7,6 +7,9 @@ import type { LicenseCatalog, LicenseNotice } from '../src/domain/license';
 const OUTPUT_PATH = 'src/constants/licenses.json';
 const COPYRIGHT_LINE_PATTERN = /^ *Copyright (?:\([cC]\)|©|\d).*$/gm;
 const TITLE_LINE_PATTERN = /^\W*(?:The )?(?:MIT|ISC) License.*$/gim;
+const HEADING_LINE_PATTERN = /(?<=\n\n)[A-Z &]{1,30}$/gm;
+/** A blank line or a line of dashes or equals signs. */
+const PARAGRAPH_BREAK_PATTERN = /\n[\s=-]*\n/;
 
 interface LicenseTerms {
   copyright: string;
@@ -31,7 +34,8 @@ function readLicenseFile(path: string): LicenseTerms {
   const paragraphs = contents
     .replace(COPYRIGHT_LINE_PATTERN, '')
     .replace(TITLE_LINE_PATTERN, '')
-    .split(/\n[\s-]*\n/)
+    .replace(HEADING_LINE_PATTERN, '$&\n')
+    .split(PARAGRAPH_BREAK_PATTERN)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
   return {
     copyright: copyrightLines.map((line) => line.trim()).join('\n'),

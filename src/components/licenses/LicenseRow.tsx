@@ -22,7 +22,7 @@ export function LicenseRow({ notice, onPress }: LicenseRowProps): ReactElement {
     >
       <View style={styles.text}>
         <AppText weight="medium">{notice.name}</AppText>
-        <AppText variant="footnote" color="secondaryText" numberOfLines={1}>
+        <AppText variant="footnote" color="secondaryText">
           {`${notice.license} · ${notice.copyright}`}
         </AppText>
       </View>
