@@ -103,10 +103,11 @@ test('unchecks the preset when a date is chosen', async () => {
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
-test('refuses a range without entries', async () => {
+test('shows the empty state for a range without entries', async () => {
   await openReportScreen();
 
-  expectRefusal(/No entries in this period/);
+  expect(screen.getByRole('heading', { name: 'No entries in this period' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
 });
 
 test('refuses a reversed range', async () => {

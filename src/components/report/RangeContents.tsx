@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { ReportSummaryCard } from './ReportSummaryCard';
+import { ReportThumbnail } from './ReportThumbnail';
 import { REPORT_ERROR_MESSAGES } from './reportMessages';
 import type { ReportSummaryQuery } from '../../hooks/useReportSummary';
+import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
+import { IllustratedMessage } from '../common/IllustratedMessage';
 import { Notice } from '../common/Notice';
 
 interface RangeContentsProps {
@@ -14,13 +17,19 @@ interface RangeContentsProps {
 /** Shows what the chosen range holds, or why there can be no report of it. */
 export function RangeContents({ query, dayCount }: RangeContentsProps): ReactElement {
   const { data, errorCode, hasFailed, retryQuery } = query;
-  if (errorCode !== null) {
+  if (errorCode === 'noEntries') {
     return (
-      <Notice
-        tone={errorCode === 'noEntries' ? 'info' : 'error'}
-        message={REPORT_ERROR_MESSAGES[errorCode]}
-      />
+      <Card isTinted>
+        <IllustratedMessage
+          illustration={<ReportThumbnail />}
+          title="No entries in this period"
+          description="Choose other dates, or log from the Now tab."
+        />
+      </Card>
     );
+  }
+  if (errorCode !== null) {
+    return <Notice tone="error" message={REPORT_ERROR_MESSAGES[errorCode]} />;
   }
   if (hasFailed) {
     return (

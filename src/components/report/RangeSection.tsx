@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DateRow } from './DateRow';
 import { REPORT_LIMITS_TEXT } from './reportMessages';
+import { SPACE } from '../../constants/layout';
 import type { DateRange } from '../../domain/dateRange';
 import { RANGE_PRESETS, type RangeSelection } from '../../domain/report';
 import { Chip } from '../common/Chip';
@@ -19,18 +21,20 @@ interface RangeSectionProps {
 export function RangeSection({ selection, dateRange, onChange }: RangeSectionProps): ReactElement {
   return (
     <Section title="Period" footnote={REPORT_LIMITS_TEXT}>
-      <ChipRow>
-        {RANGE_PRESETS.map((preset) => (
-          <Chip
-            key={preset.length}
-            role="radio"
-            label={`${preset.length} ${preset.unit}`}
-            isChecked={preset === selection}
-            onPress={() => onChange(preset)}
-          />
-        ))}
-      </ChipRow>
       <RowGroup>
+        <View role="radiogroup" aria-label="Period" style={styles.presets}>
+          <ChipRow>
+            {RANGE_PRESETS.map((preset) => (
+              <Chip
+                key={preset.length}
+                role="radio"
+                label={`${preset.length} ${preset.unit}`}
+                isChecked={preset === selection}
+                onPress={() => onChange(preset)}
+              />
+            ))}
+          </ChipRow>
+        </View>
         <DateRow
           label="Start date"
           date={dateRange.startDate}
@@ -45,3 +49,7 @@ export function RangeSection({ selection, dateRange, onChange }: RangeSectionPro
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  presets: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

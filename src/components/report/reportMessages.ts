@@ -5,9 +5,8 @@ const ENTRY_LIMIT_TEXT = `${formatInteger(MAX_REPORT_ENTRY_COUNT)} entries`;
 
 export const REPORT_LIMITS_TEXT = `One report holds up to a year and ${ENTRY_LIMIT_TEXT}.`;
 
-export const REPORT_ERROR_MESSAGES: Record<ReportErrorCode, string> = {
+export const REPORT_ERROR_MESSAGES: Record<Exclude<ReportErrorCode, 'noEntries'>, string> = {
   reversedRange: 'The start date is after the end date. Change one of them.',
   tooManyDays: 'This period is longer than a year. Choose a shorter one.',
-  noEntries: 'No entries in this period. Choose other dates, or log from the Now tab.',
   tooManyEntries: `This period has more than ${ENTRY_LIMIT_TEXT}. Choose a shorter one.`,
 };

@@ -16,7 +16,7 @@ export function AppearanceScreen(): ReactElement {
 
   return (
     <ScreenScrollView>
-      <Section title="Theme" footnote="System switches between light and dark with your iPhone.">
+      <Section title="Theme" footnote="System follows your iPhone's appearance.">
         <Card>
           <View role="radiogroup" aria-label="Theme" style={styles.options}>
             {APPEARANCE_PREFERENCES.map((preference) => (

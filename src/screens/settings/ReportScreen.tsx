@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
@@ -8,6 +9,7 @@ import { RangeContents } from '../../components/report/RangeContents';
 import { RangeSection } from '../../components/report/RangeSection';
 import { SettingsSection } from '../../components/settings/SettingsSection';
 import { SwitchRow } from '../../components/settings/SwitchRow';
+import { SPACE } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { countDays } from '../../domain/dateRange';
 import { RANGE_PRESETS, type RangeSelection, resolveDateRange } from '../../domain/report';
@@ -29,35 +31,49 @@ export function ReportScreen(): ReactElement {
   }
 
   return (
-    <ScreenScrollView>
-      <RangeSection selection={selection} dateRange={dateRange} onChange={setSelection} />
-      <RangeContents query={summaryQuery} dayCount={countDays(dateRange)} />
-      <SettingsSection>
-        <SwitchRow
-          icon="create-outline"
-          label="Include notes"
-          description="Anyone with the PDF can read them"
-          isOn={shouldIncludeNotes}
-          isDisabled={state.status === 'running'}
-          onChange={setShouldIncludeNotes}
-        />
-      </SettingsSection>
-      {state.status === 'failed' && (
-        <Notice
-          tone="error"
-          message="Couldn't create the report. Check that your iPhone has free space, then try again."
-        />
-      )}
-      {state.status === 'running' ? (
-        <ProgressMeter label="Creating the report…" fraction={state.fraction} />
-      ) : (
-        <Button
-          label="Create PDF"
-          icon="share-outline"
-          isDisabled={summaryQuery.data === undefined || summaryQuery.errorCode !== null}
-          onPress={createReport}
-        />
-      )}
-    </ScreenScrollView>
+    <>
+      <ScreenScrollView>
+        <RangeSection selection={selection} dateRange={dateRange} onChange={setSelection} />
+        <SettingsSection>
+          <SwitchRow
+            icon="create-outline"
+            label="Include notes"
+            description="Anyone with the PDF can read them"
+            isOn={shouldIncludeNotes}
+            isDisabled={state.status === 'running'}
+            onChange={setShouldIncludeNotes}
+          />
+        </SettingsSection>
+        <RangeContents query={summaryQuery} dayCount={countDays(dateRange)} />
+      </ScreenScrollView>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.footer}
+        contentContainerStyle={styles.footerContent}
+      >
+        {state.status === 'failed' && (
+          <Notice
+            tone="error"
+            message="Couldn't create the report. Check that your iPhone has free space, then try again."
+          />
+        )}
+        {state.status === 'running' ? (
+          <ProgressMeter label="Creating the report…" fraction={state.fraction} />
+        ) : (
+          <Button
+            label="Create PDF"
+            icon="share-outline"
+            isDisabled={summaryQuery.data === undefined || summaryQuery.errorCode !== null}
+            onPress={createReport}
+          />
+        )}
+      </ScrollView>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the footer scrolls instead of covering the screen.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  footerContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

@@ -29,6 +29,7 @@ const CHART_WIDTH = 96;
 const CHART_HEIGHT = 28;
 const CHART_BOUNDS = { left: 2, right: CHART_WIDTH - 2, top: 2, bottom: CHART_HEIGHT - 5 };
 const METER_STEP_WIDTH = 7;
+const NO_BREAK_SPACE = '\u00a0';
 
 function renderTime(entry: LogEntry, context: TimeContext): Markup {
   const date = parseLocalDate(getEntryDate(entry)).format('ddd, MMM D, YYYY');
@@ -88,6 +89,7 @@ function renderChart({ entry, readings }: EntryWithReadings, unit: PressureUnit)
 function renderRow(item: EntryWithReadings, format: ReportFormat): Markup {
   const { mood, condition, tags, note } = item.entry;
   const moodLabel = mood === null ? formatMood(mood) : `Mood ${mood}, ${formatMood(mood)}`;
+  const symptomNames = tags.map((tag) => SYMPTOM_NAMES[tag].replaceAll(' ', NO_BREAK_SPACE));
   const hasNote = format.shouldIncludeNotes && note !== null;
   return html`
     <article class="entry">
@@ -95,7 +97,7 @@ function renderRow(item: EntryWithReadings, format: ReportFormat): Markup {
       <div class="ratings">
         ${renderRating(mood, moodLabel)} ${renderRating(condition, formatCondition(condition))}
       </div>
-      <b class="symptoms">${tags.map((tag) => SYMPTOM_NAMES[tag]).join(', ')}</b>
+      <b class="symptoms">${symptomNames.join(', ')}</b>
       <div class="pressure">${renderPressure(item, format.unit)}</div>
       <div class="chart">${item.readings.length > 0 && renderChart(item, format.unit)}</div>
       ${hasNote && html`<p class="note"><bdi>${note}</bdi></p>`}

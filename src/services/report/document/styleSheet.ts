@@ -169,17 +169,17 @@ export const STYLE_SHEET = html`
       width: 17.5%;
     }
     .ratings {
-      width: 22.5%;
+      width: 23.5%;
     }
     .symptoms {
       padding-right: 8px;
       width: 21%;
     }
     .pressure {
-      width: 25%;
+      width: 24.5%;
     }
     .chart {
-      width: 13.9%;
+      width: 13.4%;
     }
     .meter {
       margin-right: 2px;
@@ -187,7 +187,6 @@ export const STYLE_SHEET = html`
     .note {
       border-left: 2px solid var(--track);
       margin: 4px 0 2px 17.5%;
-      overflow: hidden;
       overflow-wrap: anywhere;
       padding-left: 7px;
       width: 82%;

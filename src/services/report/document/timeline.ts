@@ -15,6 +15,7 @@ import type { PressureUnit } from '../../../domain/units';
 const WIDTH = 660;
 const PLOT = { left: 84, right: WIDTH - 4, top: 8, bottom: 198 };
 const LABEL_RIGHT = PLOT.left - 10;
+const DATE_LABEL_HALF_WIDTH = 18;
 const LANE_HEIGHT = 16;
 const LANE_MARK_HEIGHT = 9;
 const LANES_TOP = PLOT.bottom + 14;
@@ -48,9 +49,10 @@ function renderHorizontalRule(y: number): Markup {
 }
 
 function renderDateTick({ position, label }: AxisTick): Markup {
+  const labelX = Math.min(position, WIDTH - DATE_LABEL_HALF_WIDTH);
   return html`
     <path class="grid" d="M${position} 0V${LANES_BOTTOM}v4" />
-    <text x="${position}" y="${HEIGHT}" dy="-0.3em" text-anchor="middle">${label}</text>
+    <text x="${labelX}" y="${HEIGHT}" dy="-0.3em" text-anchor="middle">${label}</text>
   `;
 }
 
