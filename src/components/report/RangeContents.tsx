@@ -23,7 +23,7 @@ export function RangeContents({ query, dayCount }: RangeContentsProps): ReactEle
         <IllustratedMessage
           illustration={<ReportThumbnail />}
           title="No entries in this period"
-          description="Choose other dates, or log from the Now tab."
+          description="Choose other dates, or log an entry."
         />
       </Card>
     );
