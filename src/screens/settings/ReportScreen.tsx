@@ -54,7 +54,7 @@ export function ReportScreen(): ReactElement {
         {state.status === 'failed' && (
           <Notice
             tone="error"
-            message="Couldn't create the report. Check that your iPhone has free space, then try again."
+            message="Couldn't create the report. Check that your iPhone has free storage, then try again."
           />
         )}
         {state.status === 'running' ? (
