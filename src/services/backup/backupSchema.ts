@@ -1,12 +1,11 @@
-// Metro bundles every locale that 'zod' and 'zod/mini' export, which makes them five times larger.
-import { z } from 'zod/v3';
+import * as z from 'zod/mini';
 
-import { type LogEntry, type Rating, RATINGS, SYMPTOM_TAGS } from '../../domain/entry';
+import { type LogEntry, RATINGS, SYMPTOM_TAGS, type SymptomTag } from '../../domain/entry';
 import { hasRating } from '../../domain/entryValidation';
 import { getNoteLength, MAX_NOTE_LENGTH, sanitizeNote } from '../../domain/note';
 import { MAX_PRESSURE_HPA, MIN_PRESSURE_HPA, type PressureReading } from '../../domain/reading';
 import { APPEARANCE_PREFERENCES } from '../../domain/settings';
-import { MINUTES_PER_HOUR, toTimestamp } from '../../domain/time';
+import { MINUTES_PER_HOUR, type Timestamp, toTimestamp } from '../../domain/time';
 import { TRENDS } from '../../domain/trend';
 import { PRESSURE_UNITS } from '../../domain/units';
 
@@ -17,35 +16,37 @@ export const MAX_BACKUP_MEGABYTES = 100;
 const MAX_UTC_OFFSET_MINUTES = 14 * MINUTES_PER_HOUR;
 const MAX_CODE_UNITS_PER_CODE_POINT = 2;
 
-export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+export type Schema<Output> = z.ZodMiniType<Output>;
 
 /** Printable ASCII only: SQLite would alter a NUL character or a lone surrogate. */
-const idSchema = z.string().regex(/^[ -~]{1,100}$/);
+const idSchema = z.string().check(z.regex(/^[ -~]{1,100}$/));
 
-/** Converts to the stored form, whose text order is chronological only for a four-digit year. */
-const timestampSchema = z
-  .string()
-  .datetime({ offset: true })
-  .refine((text) => !Number.isNaN(Date.parse(text)))
-  .transform(toTimestamp)
-  .pipe(z.string().regex(/^\d{4}-/));
+/** Converts to the stored form, then checks that the offset has not moved the year out of four digits. */
+const timestampSchema = z.pipe(
+  z.pipe(z.iso.datetime({ offset: true }), z.transform<string, Timestamp>(toTimestamp)),
+  z.iso.datetime(),
+);
 
-const pressureSchema = z.number().min(MIN_PRESSURE_HPA).max(MAX_PRESSURE_HPA);
+const pressureSchema = z.number().check(z.gte(MIN_PRESSURE_HPA), z.lte(MAX_PRESSURE_HPA));
 
-const ratingSchema = z.custom<Rating>((value) => RATINGS.some((rating) => rating === value));
+/** Rejects a very long list before its items are checked. */
+const tagListSchema = z.pipe(
+  z.custom<SymptomTag[]>((value) => Array.isArray(value) && value.length <= SYMPTOM_TAGS.length),
+  z.array(z.enum(SYMPTOM_TAGS)),
+);
 
-/** Rejects a very long list before its items are checked, and sorts the tags as the form does. */
-const tagsSchema = z
-  .custom((value) => Array.isArray(value) && value.length <= SYMPTOM_TAGS.length)
-  .pipe(z.array(z.enum(SYMPTOM_TAGS)))
-  .transform((tags) => SYMPTOM_TAGS.filter((tag) => tags.includes(tag)));
+/** Rejects a very long text before its code points are counted. */
+function isNoteWithinLimit(note: string): boolean {
+  return (
+    note.length <= MAX_NOTE_LENGTH * MAX_CODE_UNITS_PER_CODE_POINT &&
+    getNoteLength(note) <= MAX_NOTE_LENGTH
+  );
+}
 
-/** `max` rejects a very long text before its code points are counted. */
-const noteSchema = z
-  .string()
-  .max(MAX_NOTE_LENGTH * MAX_CODE_UNITS_PER_CODE_POINT)
-  .pipe(z.string().refine((note) => getNoteLength(note) <= MAX_NOTE_LENGTH))
-  .transform((note) => sanitizeNote(note) || null);
+const noteSchema = z.pipe(
+  z.string().check(z.refine(isNoteWithinLimit)),
+  z.transform((note) => sanitizeNote(note) || null),
+);
 
 /** The records stay unchecked here, so that they can be validated in batches. */
 const recordListSchema = z.custom<unknown[]>(Array.isArray);
@@ -53,7 +54,7 @@ const recordListSchema = z.custom<unknown[]>(Array.isArray);
 /** The fields that every version of the format has. */
 export const signatureSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.unknown(),
+  version: z.optional(z.unknown()),
 });
 
 export const envelopeSchema = z.object({
@@ -77,16 +78,21 @@ export const entrySchema: Schema<LogEntry> = z
     id: idSchema,
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
-    utcOffsetMinutes: z.number().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
-    mood: ratingSchema.nullable(),
-    condition: ratingSchema.nullable(),
-    tags: tagsSchema,
-    note: noteSchema.nullable(),
-    pressureHPa: pressureSchema.nullable(),
+    utcOffsetMinutes: z
+      .number()
+      .check(z.gte(-MAX_UTC_OFFSET_MINUTES), z.lte(MAX_UTC_OFFSET_MINUTES)),
+    mood: z.nullable(z.literal(RATINGS)),
+    condition: z.nullable(z.literal(RATINGS)),
+    tags: z.pipe(
+      tagListSchema,
+      z.transform((tags) => SYMPTOM_TAGS.filter((tag) => tags.includes(tag))),
+    ),
+    note: z.nullable(noteSchema),
+    pressureHPa: z.nullable(pressureSchema),
     trend: z.enum(TRENDS),
-    readingId: idSchema.nullable(),
+    readingId: z.nullable(idSchema),
   })
-  .refine(hasRating, { path: ['mood'] });
+  .check(z.refine(hasRating, { path: ['mood'] }));
 
 export type BackupHeader = Omit<z.infer<typeof envelopeSchema>, 'entries' | 'readings'>;
 
