@@ -7,7 +7,6 @@ import { formatDateTime, formatEntryTime } from '../../domain/timeFormat';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import type { Backup } from '../../services/backup/backupSchema';
 import { RowGroup } from '../common/RowGroup';
-import { Section } from '../common/Section';
 import { ValueRow } from '../common/ValueRow';
 
 interface BackupPreviewProps {
@@ -23,7 +22,6 @@ export const BackupPreview = memo(function BackupPreview({
   const lastEntry = greatest(entries, (entry) => entry.createdAt);
 
   return (
-    <Section title="In this file">
       <RowGroup>
         <ValueRow label="Backup date" value={formatDateTime(createdAt, timeContext)} />
         <ValueRow label="Entries" value={formatInteger(entries.length)} />
@@ -39,6 +37,5 @@ export const BackupPreview = memo(function BackupPreview({
           value={`${settings.unit}, ${APPEARANCE_NAMES[settings.appearance]}`}
         />
       </RowGroup>
-    </Section>
   );
 });

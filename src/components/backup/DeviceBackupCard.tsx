@@ -30,7 +30,7 @@ function DeviceBackupPrompt(): ReactElement | null {
       </View>
       <AppText variant="caption" color="secondaryText">
         {
-          "It's left out of iPhone and iCloud backups, so a new iPhone won't have it. You can change this in Settings."
+          "For now it's left out of iPhone and iCloud backups, so a new iPhone won't have it."
         }
       </AppText>
       <ChipRow>
@@ -55,7 +55,7 @@ export function DeviceBackupCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md, marginBottom: SPACE.md, paddingVertical: SPACE.lg },
+  card: { gap: SPACE.md, marginBottom: SPACE.md, marginTop: SPACE.xs, paddingVertical: SPACE.lg },
   heading: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
   title: { flex: 1 },
 });

@@ -13,7 +13,7 @@ const TITLE = 'iPhone and iCloud backups';
 const INCLUDED_FOOTNOTE =
   "Your log is part of this iPhone's backups, in iCloud or on your computer. A new iPhone set up from one will have it.";
 const EXCLUDED_FOOTNOTE =
-  "Your log stays on this iPhone only. If you lose or replace it, you'll need a backup file to get your log back.";
+  "Your log stays on this iPhone only. If you lose or replace it, you'll need a backup file to get it back.";
 
 export function DeviceBackupSection(): ReactElement {
   const { deviceBackup } = useServices();

@@ -15,7 +15,7 @@ import { IconDisc } from '../common/IconDisc';
 import { IllustratedMessage } from '../common/IllustratedMessage';
 import { Notice } from '../common/Notice';
 import { ProgressMeter } from '../common/ProgressMeter';
-import { ScreenScrollView } from '../common/ScreenScrollView';
+import { FormLayout } from '../logging/FormLayout';
 
 const TITLE = 'Restore this backup?';
 
@@ -39,14 +39,9 @@ export function RestoreFlow({ backup, onClose }: RestoreFlowProps): ReactElement
   if (state.status === 'succeeded') {
     return <RestoreResult counts={state.result} onClose={onClose} />;
   }
-  return (
-    <ScreenScrollView>
-      <IllustratedMessage
-        illustration={<IconDisc icon="download-outline" />}
-        title={TITLE}
-        description="It adds to your log and deletes nothing. If an entry is in both, the later edit is kept."
-      />
-      <BackupPreview backup={backup} />
+
+  const footer = (
+<>
       {state.status === 'failed' && (
         <Notice
           tone="error"
@@ -61,7 +56,17 @@ export function RestoreFlow({ backup, onClose }: RestoreFlowProps): ReactElement
           <Button label="Restore" onPress={startRestore} style={styles.action} />
         </View>
       )}
-    </ScreenScrollView>
+</>
+);
+  return (
+    <FormLayout footer={footer}>
+      <IllustratedMessage
+        illustration={<IconDisc icon="download-outline" />}
+        title={TITLE}
+        description="It adds to your log and deletes nothing. If an entry is in both, the later edit is kept."
+      />
+      <BackupPreview backup={backup} />
+    </FormLayout>
   );
 }
 

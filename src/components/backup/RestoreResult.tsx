@@ -7,7 +7,7 @@ import { Button } from '../common/Button';
 import { IconDisc } from '../common/IconDisc';
 import { IllustratedMessage } from '../common/IllustratedMessage';
 import { RowGroup } from '../common/RowGroup';
-import { ScreenScrollView } from '../common/ScreenScrollView';
+import { FormLayout } from '../logging/FormLayout';
 import { ValueRow } from '../common/ValueRow';
 
 const TITLE = 'Restore complete';
@@ -20,7 +20,7 @@ interface RestoreResultProps {
 export function RestoreResult({ counts, onClose }: RestoreResultProps): ReactElement {
   useAnnouncement(TITLE);
   return (
-    <ScreenScrollView>
+    <FormLayout footer={<Button label="Done" onPress={onClose} />}>
       <IllustratedMessage
         illustration={<IconDisc icon="checkmark" />}
         title={TITLE}
@@ -35,7 +35,6 @@ export function RestoreResult({ counts, onClose }: RestoreResultProps): ReactEle
         />
         <ValueRow label="Pressure readings added" value={formatInteger(counts.addedReadingCount)} />
       </RowGroup>
-      <Button label="Done" onPress={onClose} />
-    </ScreenScrollView>
+</FormLayout>
   );
 }

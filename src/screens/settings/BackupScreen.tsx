@@ -21,9 +21,9 @@ export function BackupScreen(): ReactElement {
       <IllustratedMessage
         illustration={<IconDisc icon="archive-outline" />}
         title="Take your log with you"
-        description="One file holds your entries, pressure readings and display settings. Restore it here or on a new iPhone."
+        description="One file holds your entries, pressure readings and display settings, ready for a new iPhone."
       />
-      <Section footnote="Anyone who has the file can read it, so keep it somewhere private.">
+      <Section footnote="Keep the file private. Anyone who has it can read it.">
         <SaveBackupButton label="Save a backup file" variant="primary" />
         <PickBackupButton onPick={setPickedBackup} />
       </Section>
