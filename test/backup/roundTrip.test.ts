@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { selectStoredLog } from './backupActions';
-import { createPickedFile } from './backupFiles';
+import { createBackupText, createPickedFile } from './backupFiles';
 import { generateSampleLog, LOG_SIZES } from '../../dev/sampleLog';
 import { RATINGS, SYMPTOM_TAGS } from '../../src/domain/entry';
 import { EMPTY_FORM_VALUES } from '../../src/domain/entryForm';
@@ -73,6 +73,7 @@ async function startPhone(options: DeviceOptions = {}) {
   const { fakes, gateways, sqlite } = await createDevice(options);
   fakes.pressureSource.samplesHPa = null;
   const services = await createServices(gateways);
+  await jest.advanceTimersByTimeAsync(0);
 
   async function saveBackup() {
     await services.backup.shareBackup(ignoreProgress);
@@ -142,6 +143,29 @@ test('restores a note of the maximum length that ends in a lone surrogate', asyn
   await newPhone.restoreBackup(backupText);
 
   expect(newPhone.selectLog().entries).toMatchObject([{ note: `${text}\uFFFD` }]);
+});
+
+test('leaves the log unchanged whichever statement of a restore fails', async () => {
+  const backupText = createBackupText({ settings: { unit: 'mb', appearance: 'dark' } });
+  const referencePhone = await startPhone();
+  const statements = [];
+  referencePhone.fakes.database.onStatement = (sql) => statements.push(sql);
+  await referencePhone.restoreBackup(backupText);
+  expect(statements).toContain('COMMIT');
+
+  for (const failingSql of statements.slice(0, statements.indexOf('COMMIT') + 1)) {
+    const phone = await startPhone();
+    const initialLog = phone.selectLog();
+    phone.fakes.database.onStatement = (sql) => {
+      if (sql === failingSql) {
+        throw new Error('disk I/O error');
+      }
+    };
+
+    await expect(phone.restoreBackup(backupText)).rejects.toThrow('disk I/O error');
+
+    expect(phone.selectLog()).toEqual(initialLog);
+  }
 });
 
 describe('a log of several batches', () => {

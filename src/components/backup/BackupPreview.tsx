@@ -22,20 +22,18 @@ export const BackupPreview = memo(function BackupPreview({
   const lastEntry = greatest(entries, (entry) => entry.createdAt);
 
   return (
-      <RowGroup>
-        <ValueRow label="Backup date" value={formatDateTime(createdAt, timeContext)} />
-        <ValueRow label="Entries" value={formatInteger(entries.length)} />
-        {firstEntry && (
-          <ValueRow label="First entry" value={formatEntryTime(firstEntry, timeContext)} />
-        )}
-        {lastEntry && (
-          <ValueRow label="Last entry" value={formatEntryTime(lastEntry, timeContext)} />
-        )}
-        <ValueRow label="Pressure readings" value={formatInteger(readings.length)} />
-        <ValueRow
-          label="Unit and appearance"
-          value={`${settings.unit}, ${APPEARANCE_NAMES[settings.appearance]}`}
-        />
-      </RowGroup>
+    <RowGroup>
+      <ValueRow label="Backup date" value={formatDateTime(createdAt, timeContext)} />
+      <ValueRow label="Entries" value={formatInteger(entries.length)} />
+      {firstEntry && (
+        <ValueRow label="First entry" value={formatEntryTime(firstEntry, timeContext)} />
+      )}
+      {lastEntry && <ValueRow label="Last entry" value={formatEntryTime(lastEntry, timeContext)} />}
+      <ValueRow label="Pressure readings" value={formatInteger(readings.length)} />
+      <ValueRow
+        label="Unit and appearance"
+        value={`${settings.unit}, ${APPEARANCE_NAMES[settings.appearance]}`}
+      />
+    </RowGroup>
   );
 });

@@ -29,9 +29,7 @@ function DeviceBackupPrompt(): ReactElement | null {
         </AppText>
       </View>
       <AppText variant="caption" color="secondaryText">
-        {
-          "For now it's left out of iPhone and iCloud backups, so a new iPhone won't have it."
-        }
+        {"For now it's left out of iPhone and iCloud backups, so a new iPhone won't have it."}
       </AppText>
       <ChipRow>
         <Chip

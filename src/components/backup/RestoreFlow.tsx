@@ -41,7 +41,7 @@ export function RestoreFlow({ backup, onClose }: RestoreFlowProps): ReactElement
   }
 
   const footer = (
-<>
+    <>
       {state.status === 'failed' && (
         <Notice
           tone="error"
@@ -56,8 +56,8 @@ export function RestoreFlow({ backup, onClose }: RestoreFlowProps): ReactElement
           <Button label="Restore" onPress={startRestore} style={styles.action} />
         </View>
       )}
-</>
-);
+    </>
+  );
   return (
     <FormLayout footer={footer}>
       <IllustratedMessage

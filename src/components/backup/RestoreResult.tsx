@@ -7,8 +7,8 @@ import { Button } from '../common/Button';
 import { IconDisc } from '../common/IconDisc';
 import { IllustratedMessage } from '../common/IllustratedMessage';
 import { RowGroup } from '../common/RowGroup';
-import { FormLayout } from '../logging/FormLayout';
 import { ValueRow } from '../common/ValueRow';
+import { FormLayout } from '../logging/FormLayout';
 
 const TITLE = 'Restore complete';
 
@@ -35,6 +35,6 @@ export function RestoreResult({ counts, onClose }: RestoreResultProps): ReactEle
         />
         <ValueRow label="Pressure readings added" value={formatInteger(counts.addedReadingCount)} />
       </RowGroup>
-</FormLayout>
+    </FormLayout>
   );
 }
