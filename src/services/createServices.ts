@@ -6,6 +6,7 @@ import { EMPTY_FORM_VALUES } from '../domain/entryForm';
 import type { Gateways } from '../gateways/gateways';
 import { createStores, type Stores } from '../stores/createStores';
 import { type AppLockService, createAppLockService } from './appLock/appLockService';
+import { guardGateways } from './appLock/guardGateways';
 import { type BackupService, createBackupService } from './backup/backupService';
 import { createDeviceBackupService, type DeviceBackupService } from './backup/deviceBackupService';
 import { getCurrentTimestamp } from './clock';
@@ -59,9 +60,10 @@ function startServices(context: ServiceContext): Services {
   const entries = createEntryService(context, health);
   const entryForm = createEntryFormService(context, entries);
   const appLock = createAppLockService(context, settings);
+  const guardedContext = { ...context, gateways: guardGateways(context.gateways, appLock) };
   const reminders = createReminderService(context, settings);
   const deviceBackup = createDeviceBackupService(context, settings);
-  const csvExport = createExportService(context);
+  const csvExport = createExportService(guardedContext);
   const time = createTimeService(context);
   const widget = createWidgetService(context);
 
@@ -80,7 +82,7 @@ function startServices(context: ServiceContext): Services {
   return {
     stores: context.stores,
     appLock,
-    backup: createBackupService(context, { health, sampling }),
+    backup: createBackupService(guardedContext, { health, sampling }),
     deleteAll: createDeleteAllService(context, { entryForm, health, sampling }),
     deviceBackup,
     entries,
@@ -89,7 +91,7 @@ function startServices(context: ServiceContext): Services {
     health,
     history: createHistoryService(context),
     reminders,
-    report: createReportService(context),
+    report: createReportService(guardedContext),
     sampling,
     settings,
     dispose() {

@@ -79,6 +79,21 @@ describe('while the app is locked', () => {
     expect(sqlite.selectRows('SELECT id FROM entries')).toHaveLength(1);
   });
 
+  test('the share sheet of a running export waits for the unlock', async () => {
+    const { fakes } = await renderUnlockedApp({ entries: [createEntry(NOW)] });
+    await openTab('Settings');
+    fakes.database.onStatement = jest
+      .fn()
+      .mockImplementationOnce(() => fakes.lifecycle.setState('background'));
+
+    await pressButton('Export CSV');
+    await moveToForeground(fakes);
+    expect(fakes.files.sharedFiles).toEqual([]);
+
+    await closePrompt(fakes, 'succeeded');
+    expect(fakes.files.sharedFiles).toHaveLength(1);
+  });
+
   test('a new alert waits for the unlock', async () => {
     const { fakes } = await renderUnlockedApp({ entries: [createEntry(NOW)] });
     await openEntryDetail();
