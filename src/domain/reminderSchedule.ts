@@ -5,11 +5,11 @@ import {
   getMinuteOfDay,
   MAX_DAILY_REMINDER_COUNT,
   type MinuteOfDay,
-  REMINDER_INTERVAL_MINUTES,
 } from './reminderTimes';
 import type { Settings } from './settings';
 import { addMinutes, getElapsedMinutes, type Timestamp } from './time';
 import type { TimeContext } from './timeContext';
+import { TREND_INTERVAL_MINUTES } from './trend';
 
 export type ReminderSettings = Pick<
   Settings,
@@ -69,7 +69,7 @@ export function buildReminderSchedule(
   }));
 
   if (settings.followUpEnabled && settings.lastEntrySavedAt !== null) {
-    const dueAt = addMinutes(settings.lastEntrySavedAt, REMINDER_INTERVAL_MINUTES);
+    const dueAt = addMinutes(settings.lastEntrySavedAt, TREND_INTERVAL_MINUTES);
     const dueTime = getMinuteOfDay(dueAt, getUtcOffsetMinutes(dueAt));
     const isUpcoming = getElapsedMinutes(now, dueAt) >= MIN_LEAD_TIME_MINUTES;
     if (isUpcoming && isFollowUpAllowedAt(dueTime, dailyTimes)) {

@@ -3,6 +3,7 @@ import { cross, sort } from 'd3-array';
 import { addMinutes, MINUTES_PER_HOUR, type Timestamp, toWallClock } from './time';
 import type { TimeContext } from './timeContext';
 import { formatClockHour } from './timeFormat';
+import { TREND_INTERVAL_MINUTES, TREND_TOLERANCE_MINUTES } from './trend';
 
 /** Minutes after local midnight, from 0 to 1439. */
 export type MinuteOfDay = number;
@@ -10,10 +11,6 @@ export type MinuteOfDay = number;
 export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
 export const MAX_DAILY_REMINDER_COUNT = 5;
-
-/** Two readings give a trend if they are this far apart, within the tolerance. */
-export const REMINDER_INTERVAL_MINUTES = 3 * MINUTES_PER_HOUR;
-const INTERVAL_TOLERANCE_MINUTES = 30;
 
 export const DEFAULT_REMINDER_TIME: MinuteOfDay = 9 * MINUTES_PER_HOUR;
 export const PRESET_REMINDER_TIMES: readonly MinuteOfDay[] = [9, 12, 15, 18].map(
@@ -61,8 +58,8 @@ export function normalizeReminderTimes(times: readonly MinuteOfDay[]): MinuteOfD
 /** Returns a daytime value that is not in `times`, if possible 3 hours from the last or the first. */
 export function suggestReminderTime(times: readonly MinuteOfDay[]): MinuteOfDay {
   const candidates = [
-    Math.max(...times) + REMINDER_INTERVAL_MINUTES,
-    Math.min(...times) - REMINDER_INTERVAL_MINUTES,
+    Math.max(...times) + TREND_INTERVAL_MINUTES,
+    Math.min(...times) - TREND_INTERVAL_MINUTES,
     ...PRESET_REMINDER_TIMES,
   ];
   return (
@@ -75,7 +72,7 @@ export function suggestReminderTime(times: readonly MinuteOfDay[]): MinuteOfDay 
 export function findTrendPairs(times: readonly MinuteOfDay[]): [MinuteOfDay, MinuteOfDay][] {
   return cross(times, times).filter(
     ([earlier, later]) =>
-      Math.abs(later - earlier - REMINDER_INTERVAL_MINUTES) <= INTERVAL_TOLERANCE_MINUTES,
+      Math.abs(later - earlier - TREND_INTERVAL_MINUTES) <= TREND_TOLERANCE_MINUTES,
   );
 }
 

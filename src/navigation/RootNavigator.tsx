@@ -1,30 +1,23 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParams } from './routes';
 import { getStackScreenOptions, useNavigationTheme } from './useNavigationTheme';
 import { TextButton } from '../components/common/TextButton';
-import { useGateways } from '../contexts/GatewaysContext';
+import { useOpenNowRequest } from '../hooks/useOpenNowRequest';
 import { EditEntryScreen } from '../screens/history/EditEntryScreen';
 import { DeleteAllScreen } from '../screens/settings/DeleteAllScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
-  const { links, notifications } = useGateways();
   const navigation = useNavigationContainerRef();
   const theme = useNavigationTheme();
 
-  // Widgets and reminders have one destination. A launch starts there, so it needs no handling.
-  useEffect(() => {
-    function openNow(): void {
-      navigation.navigate('Tabs', { screen: 'NowTab' }, { pop: true });
-    }
-    const unsubscribers = [links.subscribe(openNow), notifications.subscribeToTaps(openNow)];
-    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [links, navigation, notifications]);
+  // A tap that launches the app needs no handling, since the app starts on Now.
+  useOpenNowRequest(() => navigation.navigate('Tabs', { screen: 'NowTab' }, { pop: true }));
 
   return (
     <NavigationContainer ref={navigation} theme={theme}>

@@ -11,11 +11,11 @@ import { useTask } from '../../hooks/useTask';
 import type { Backup } from '../../services/backup/backupSchema';
 import type { RestoreCounts } from '../../services/backup/mergeBackup';
 import { Button } from '../common/Button';
+import { FormLayout } from '../common/FormLayout';
 import { IconDisc } from '../common/IconDisc';
 import { IllustratedMessage } from '../common/IllustratedMessage';
 import { Notice } from '../common/Notice';
 import { ProgressMeter } from '../common/ProgressMeter';
-import { FormLayout } from '../logging/FormLayout';
 
 const TITLE = 'Restore this backup?';
 

@@ -4,11 +4,11 @@ import { formatInteger } from '../../domain/countFormat';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RestoreCounts } from '../../services/backup/mergeBackup';
 import { Button } from '../common/Button';
+import { FormLayout } from '../common/FormLayout';
 import { IconDisc } from '../common/IconDisc';
 import { IllustratedMessage } from '../common/IllustratedMessage';
 import { RowGroup } from '../common/RowGroup';
 import { ValueRow } from '../common/ValueRow';
-import { FormLayout } from '../logging/FormLayout';
 
 const TITLE = 'Restore complete';
 

@@ -11,8 +11,8 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { InlineButton } from '../common/InlineButton';
 import { ScalingPressable } from '../common/ScalingPressable';
+import { TextButton } from '../common/TextButton';
 
 interface MonthHeaderProps {
   month: LocalMonth;
@@ -49,7 +49,7 @@ export function MonthHeader({
       </ScalingPressable>
       <View style={styles.actions}>
         {month !== toLocalMonth(today) && (
-          <InlineButton label="Today" onPress={() => onSelectDate(today)} />
+          <TextButton variant="caption" label="Today" onPress={() => onSelectDate(today)} />
         )}
         <IconButton
           label="Previous month"

@@ -7,8 +7,8 @@ import { AppText } from './AppText';
 import { ScreenScrollView } from './ScreenScrollView';
 import { TextButton } from './TextButton';
 import { SPACE } from '../../constants/layout';
-import { useGateways } from '../../contexts/GatewaysContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useOpenNowRequest } from '../../hooks/useOpenNowRequest';
 
 interface SheetProps {
   title: string;
@@ -22,12 +22,10 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps): Reac
   const { colors, isReduceMotionEnabled } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { links, notifications } = useGateways();
 
   useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
-  // A widget or reminder opens Now. A sheet over Now gets no blur event from that.
-  useEffect(() => links.subscribe(onClose), [links, onClose]);
-  useEffect(() => notifications.subscribeToTaps(onClose), [notifications, onClose]);
+  // A sheet over Now gets no blur event when Now is opened.
+  useOpenNowRequest(onClose);
 
   return (
     <Modal

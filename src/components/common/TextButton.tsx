@@ -9,15 +9,21 @@ import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 interface TextButtonProps {
   label: string;
   onPress: () => void;
+  variant?: 'heading' | 'caption';
   weight?: 'regular' | 'semibold';
 }
 
-/** A borderless button for a navigation bar or a sheet's header. */
-export function TextButton({ label, onPress, weight = 'semibold' }: TextButtonProps): ReactElement {
+/** A borderless button for a header, or for a secondary action beside other content. */
+export function TextButton({
+  label,
+  onPress,
+  variant = 'heading',
+  weight = 'semibold',
+}: TextButtonProps): ReactElement {
   return (
     <ScalingPressable role="button" aria-label={label} onPress={onPress} style={styles.button}>
       <AppText
-        variant="heading"
+        variant={variant}
         weight={weight}
         color="accentText"
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTask } from '../../hooks/useTask';
 import type { CsvOutcome } from '../../services/export/exportService';
 import { Notice } from '../common/Notice';
 import { LinkRow } from '../settings/LinkRow';
+import { RowFooter } from '../settings/RowFooter';
 
 export function ExportCsvRow(): ReactElement {
   const { csvExport } = useServices();
@@ -18,7 +17,7 @@ export function ExportCsvRow(): ReactElement {
   useEffect(() => navigation.addListener('blur', resetTask), [navigation, resetTask]);
 
   return (
-    <View>
+    <>
       <LinkRow
         icon="share-outline"
         label="Export CSV"
@@ -26,22 +25,18 @@ export function ExportCsvRow(): ReactElement {
         onPress={() => runTask((onProgress) => csvExport.shareCsv(onProgress))}
       />
       {state.status === 'succeeded' && state.result === 'noEntries' && (
-        <View style={styles.notice}>
+        <RowFooter>
           <Notice tone="info" message="No entries to export yet. Log from the Now tab." />
-        </View>
+        </RowFooter>
       )}
       {state.status === 'failed' && (
-        <View style={styles.notice}>
+        <RowFooter>
           <Notice
             tone="error"
             message="Couldn't export the CSV file. Check that your iPhone has free storage, then try again."
           />
-        </View>
+        </RowFooter>
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
-});

@@ -6,7 +6,7 @@ import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { formatMatchCounts, type MatchCounts } from '../../domain/entryFilter';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
-import { InlineButton } from '../common/InlineButton';
+import { TextButton } from '../common/TextButton';
 
 interface MatchSummaryProps {
   counts: MatchCounts;
@@ -26,7 +26,7 @@ export function MatchSummary({ counts, onClear }: MatchSummaryProps): ReactEleme
       >
         {summary}
       </AppText>
-      <InlineButton label="Clear" onPress={onClear} />
+      <TextButton variant="caption" label="Clear" onPress={onClear} />
     </View>
   );
 }

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { HealthAccessNotice } from './HealthAccessNotice';
-import { SPACE } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { HEALTH_KINDS } from '../../domain/health';
 import { formatHealthKinds } from '../../domain/healthDescription';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { Notice } from '../common/Notice';
+import { RowFooter } from '../settings/RowFooter';
 import { SwitchRow } from '../settings/SwitchRow';
 
 export function HealthLinkRow(): ReactElement {
@@ -39,19 +38,15 @@ export function HealthLinkRow(): ReactElement {
         onChange={handleChange}
       />
       {request.status === 'failed' && (
-        <View style={styles.notice}>
+        <RowFooter>
           <Notice tone="error" message="Couldn't reach Health. Please try again." />
-        </View>
+        </RowFooter>
       )}
       {isDenied && (
-        <View style={styles.notice}>
+        <RowFooter>
           <HealthAccessNotice message="Health access is off. Allow it for Stillair, then turn the link on again." />
-        </View>
+        </RowFooter>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
-});

@@ -3,7 +3,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ChoiceFields } from './ChoiceFields';
 import { EntryTimeSheet } from './EntryTimeSheet';
-import { FormLayout } from './FormLayout';
 import { NoteField } from './NoteField';
 import { QuietLineMessage } from './QuietLineMessage';
 import { SAVE_ERROR_MESSAGES } from './saveErrorMessages';
@@ -15,6 +14,7 @@ import { formatTimeRelativeTo } from '../../domain/timeFormat';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { FormLayout } from '../common/FormLayout';
 import { Notice } from '../common/Notice';
 
 interface EntryFormProps {

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
-import { useGateways } from '../../contexts/GatewaysContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { MAX_PRESSURE_HPA, MIN_PRESSURE_HPA } from '../../domain/reading';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SensorFault } from '../../stores/createStores';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
+import { OpenSettingsChip } from '../common/OpenSettingsChip';
 
 const NOTICES: Record<SensorFault, { title: string; description: string }> = {
   unavailable: {
@@ -38,7 +38,6 @@ interface SensorNoticeProps {
 }
 
 export function SensorNotice({ fault }: SensorNoticeProps): ReactElement {
-  const { links } = useGateways();
   const { sampling } = useServices();
   const { title, description } = NOTICES[fault];
   useAnnouncement(title);
@@ -48,9 +47,7 @@ export function SensorNotice({ fault }: SensorNoticeProps): ReactElement {
       <AppText variant="caption" color="secondaryText">
         {description}
       </AppText>
-      {fault === 'denied' && (
-        <Chip role="button" label="Open Settings" onPress={() => links.openSystemSettings()} />
-      )}
+      {fault === 'denied' && <OpenSettingsChip />}
       {(fault === 'noResponse' || fault === 'storageFailed') && (
         <Chip role="button" label="Try again" onPress={() => void sampling.samplePressure()} />
       )}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LinkRow } from './LinkRow';
-import { SPACE } from '../../constants/layout';
+import { RowFooter } from './RowFooter';
 import { useGateways } from '../../contexts/GatewaysContext';
 import { useTask } from '../../hooks/useTask';
 import { AppText } from '../common/AppText';
@@ -36,7 +35,7 @@ export function FeedbackRow(): ReactElement {
         onPress={() => runTask(openFeedbackDraft)}
       />
       {(hasFailed || hasNoAccount) && (
-        <View style={styles.notice}>
+        <RowFooter>
           <Notice
             tone={hasFailed ? 'error' : 'info'}
             message={
@@ -52,12 +51,8 @@ export function FeedbackRow(): ReactElement {
               Touch and hold the address to copy it.
             </AppText>
           </Notice>
-        </View>
+        </RowFooter>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
-});

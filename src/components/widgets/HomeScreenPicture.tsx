@@ -6,11 +6,10 @@ import { SmallWidget } from './SmallWidget';
 import { DIMMED_OPACITY, RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { describeWidgetContent, type WidgetContent } from '../../domain/widgetContent';
-import { GaugeDial } from '../pressure/GaugeDial';
+import { Logo } from '../common/Logo';
 
 const APP_ICON_SIZE = 58;
 const APP_ICON_DIAL_SIZE = 46;
-const APP_ICON_NEEDLE_ANGLE = 40;
 
 interface HomeScreenPictureProps {
   content: WidgetContent | null;
@@ -28,7 +27,7 @@ export function HomeScreenPicture({ content }: HomeScreenPictureProps): ReactEle
       <SmallWidget content={content} />
       <View style={styles.appIcons}>
         <View style={iconStyle}>
-          <GaugeDial size={APP_ICON_DIAL_SIZE} needleAngle={APP_ICON_NEEDLE_ANGLE} />
+          <Logo size={APP_ICON_DIAL_SIZE} />
         </View>
         <View style={[iconStyle, styles.dimmed]} />
         <View style={[iconStyle, styles.dimmed]} />

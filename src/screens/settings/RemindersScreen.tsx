@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Chip } from '../../components/common/Chip';
 import { Notice } from '../../components/common/Notice';
+import { OpenSettingsChip } from '../../components/common/OpenSettingsChip';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { DailyReminderSection } from '../../components/reminders/DailyReminderSection';
 import { FollowUpSection } from '../../components/reminders/FollowUpSection';
 import { ReminderOverviewCard } from '../../components/reminders/ReminderOverviewCard';
 import { ReminderPreview } from '../../components/reminders/ReminderPreview';
-import { useGateways } from '../../contexts/GatewaysContext';
 import { useServices } from '../../contexts/ServicesContext';
 
 export function RemindersScreen(): ReactElement {
-  const { links } = useGateways();
   const { permission } = useStore(useServices().reminders.store);
   return (
     <ScreenScrollView>
@@ -22,7 +20,7 @@ export function RemindersScreen(): ReactElement {
           tone="info"
           message="Notifications are off for Stillair. Allow them in the Settings app, then turn a reminder on here."
         >
-          <Chip role="button" label="Open Settings" onPress={() => links.openSystemSettings()} />
+          <OpenSettingsChip />
         </Notice>
       )}
       <DailyReminderSection />

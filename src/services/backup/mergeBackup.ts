@@ -6,9 +6,8 @@ import { insertReadings } from '../../data/readingRepository';
 import { updateSettingsRow } from '../../data/settingsRepository';
 import type { LogEntry } from '../../domain/entry';
 import type { SqlExecutor } from '../../gateways/database';
-import { createProgressCounter } from '../export/progressCounter';
 import type { HealthService } from '../health/healthService';
-import type { ProgressListener } from '../progress';
+import { createProgressCounter, type ProgressListener } from '../progress';
 
 export interface RestoreCounts {
   addedEntryCount: number;

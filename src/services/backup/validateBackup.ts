@@ -8,8 +8,7 @@ import {
   type Schema,
   signatureSchema,
 } from './backupSchema';
-import { createProgressCounter, type ProgressCounter } from '../export/progressCounter';
-import type { ProgressListener } from '../progress';
+import { createProgressCounter, type ProgressCounter, type ProgressListener } from '../progress';
 
 const VALIDATION_BATCH_SIZE = 1000;
 

@@ -7,8 +7,7 @@ import { getNoteLength, MAX_NOTE_LENGTH } from '../../domain/note';
 import type { SqlExecutor } from '../../gateways/database';
 import type { ExportFile } from '../../gateways/files';
 import { getCurrentTimestamp } from '../clock';
-import { createProgressCounter, type ProgressCounter } from '../export/progressCounter';
-import type { ProgressListener } from '../progress';
+import { createProgressCounter, type ProgressCounter, type ProgressListener } from '../progress';
 
 /**
  * SQLite counts a lone surrogate as one character, but its three bytes are read back as three

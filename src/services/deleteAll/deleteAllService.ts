@@ -9,7 +9,7 @@ import { incrementEntriesRevision } from '../../stores/storeActions';
 import type { EntryFormService } from '../entries/entryFormService';
 import type { HealthService } from '../health/healthService';
 import type { SamplingService } from '../pressure/samplingService';
-import type { ProgressListener } from '../progress';
+import { createProgressCounter, type ProgressListener } from '../progress';
 import type { ServiceContext } from '../serviceContext';
 
 /** The transaction's share of the progress when Health samples have to be removed after it. */
@@ -42,12 +42,11 @@ async function deleteLogRecords(
   onProgress: ProgressListener,
 ): Promise<void> {
   const { entryCount, readingCount } = await countLogRecords(connection);
-  let deletedCount = 0;
+  const advanceProgress = createProgressCounter(entryCount + readingCount, onProgress);
   for (const table of LOG_TABLES) {
     let batchRowCount = await deleteRowBatch(connection, table);
     while (batchRowCount > 0) {
-      deletedCount += batchRowCount;
-      onProgress(deletedCount / (entryCount + readingCount));
+      advanceProgress(batchRowCount);
       batchRowCount = await deleteRowBatch(connection, table);
     }
   }

@@ -2,10 +2,9 @@ import { forEachEntryBatch } from '../../data/bulkQueries';
 import { countLogRecords, hasMinimumEntryCount } from '../../data/logCounts';
 import { showBanner } from '../../stores/storeActions';
 import { loadEntryReadings } from '../pressure/pressureQueries';
-import type { ProgressListener } from '../progress';
+import { createProgressCounter, type ProgressListener } from '../progress';
 import type { ServiceContext, Startable } from '../serviceContext';
 import { formatCsvHeader, formatCsvRows } from './csvFormat';
-import { createProgressCounter } from './progressCounter';
 import { shareLogFile } from './shareLogFile';
 
 /** `shareSheetClosed` does not imply that the user kept the file. */

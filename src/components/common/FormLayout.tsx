@@ -2,8 +2,8 @@ import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 
+import { ScreenScrollView } from './ScreenScrollView';
 import { SPACE } from '../../constants/layout';
-import { ScreenScrollView } from '../common/ScreenScrollView';
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
