@@ -63,6 +63,17 @@ describe('the confirmation', () => {
     expect(fakes.files.sharedFiles[0].text).toContain('private note');
   });
 
+  test('disables the deletion while the backup file is being shared', async () => {
+    const { fakes } = await renderApp(log);
+    jest.spyOn(fakes.files, 'shareFile').mockReturnValue(new Promise(() => undefined));
+    await openDeleteAll();
+    await enterText(CONFIRMATION_LABEL, 'DELETE');
+
+    await pressButton('Save a backup file first');
+
+    expect(screen.getByRole('button', { name: 'Delete all data' })).toBeDisabled();
+  });
+
   test('deletes nothing on Cancel', async () => {
     const { sqlite } = await renderApp(log);
     await openDeleteAll();

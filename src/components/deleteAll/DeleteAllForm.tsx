@@ -32,6 +32,8 @@ export function DeleteAllForm({ onConfirm }: DeleteAllFormProps): ReactElement {
   const { deleteAll } = useServices();
   const { data: counts, hasFailed, retryQuery } = useLogQuery(deleteAll.loadCounts);
   const [typedText, setTypedText] = useState('');
+  // Deleting during a backup would erase its cached file before the user has saved it.
+  const [isBackupRunning, setIsBackupRunning] = useState(false);
 
   function handleChangeText(text: string): void {
     setTypedText(text);
@@ -63,7 +65,11 @@ export function DeleteAllForm({ onConfirm }: DeleteAllFormProps): ReactElement {
         )}
       </RowGroup>
       {entryCount + readingCount > 0 && (
-        <SaveBackupButton label="Save a backup file first" variant="secondary" />
+        <SaveBackupButton
+          label="Save a backup file first"
+          variant="secondary"
+          onRunningChange={setIsBackupRunning}
+        />
       )}
       <Section title={CONFIRMATION_LABEL}>
         <TextField
@@ -80,7 +86,7 @@ export function DeleteAllForm({ onConfirm }: DeleteAllFormProps): ReactElement {
       <Button
         variant="destructive"
         label="Delete all data"
-        isDisabled={!isConfirmationWord(typedText)}
+        isDisabled={isBackupRunning || !isConfirmationWord(typedText)}
         onPress={onConfirm}
       />
     </ScreenScrollView>
