@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { Database } from '../data/database';
 import { findDraft } from '../data/draftRepository';
 import { openDatabase } from '../data/openDatabase';
@@ -105,7 +107,8 @@ function startServices(context: ServiceContext): Services {
 export async function createServices(gateways: Gateways): Promise<Services> {
   const database = await openDatabase(gateways.database);
   try {
-    return startServices({ database, gateways, stores: await loadStores(database, gateways) });
+    const stores = await loadStores(database, gateways);
+    return startServices({ database, gateways, stores, exportMutex: new Mutex() });
   } catch (error) {
     await database.close();
     throw error;

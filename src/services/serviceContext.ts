@@ -1,3 +1,5 @@
+import type { Mutex } from 'async-mutex';
+
 import type { Database } from '../data/database';
 import type { Gateways } from '../gateways/gateways';
 import type { Stores } from '../stores/createStores';
@@ -7,6 +9,8 @@ export interface ServiceContext {
   database: Database;
   gateways: Gateways;
   stores: Stores;
+  /** Held until an export's share sheet closes, because each export deletes the previous file. */
+  exportMutex: Mutex;
 }
 
 /** A service that has work of its own while the app is mounted. */

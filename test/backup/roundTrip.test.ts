@@ -75,8 +75,8 @@ async function startPhone(options: DeviceOptions = {}) {
   const services = await createServices(gateways);
   await jest.advanceTimersByTimeAsync(0);
 
-  async function saveBackup() {
-    await services.backup.shareBackup(ignoreProgress);
+  async function saveBackup(onProgress = ignoreProgress) {
+    await services.backup.shareBackup(onProgress);
     return fakes.files.sharedFiles.at(-1).text;
   }
 
@@ -194,11 +194,12 @@ describe('a log of several batches', () => {
 
   test('is backed up from one snapshot while an entry is deleted', async () => {
     const phone = await startPhone(log);
+    let deletion;
 
-    const [backupText] = await Promise.all([
-      phone.saveBackup(),
-      phone.services.entries.deleteEntry(log.entries.at(-1).id),
-    ]);
+    const backupText = await phone.saveBackup(() => {
+      deletion ??= phone.services.entries.deleteEntry(log.entries.at(-1).id);
+    });
+    await deletion;
 
     expect(JSON.parse(backupText).entries).toHaveLength(log.entries.length);
   });

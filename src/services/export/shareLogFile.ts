@@ -6,19 +6,21 @@ import type { ServiceContext } from '../serviceContext';
  * Replaces the cached files with a new one and opens the share sheet for it. `writeContent` runs
  * in a transaction, so all of its batches come from one snapshot of the log.
  */
-export async function shareLogFile(
-  { database, gateways: { files } }: ServiceContext,
+export function shareLogFile(
+  { database, exportMutex, gateways: { files } }: ServiceContext,
   fileName: string,
   writeContent: (connection: SqlExecutor, file: ExportFile) => Promise<void>,
 ): Promise<void> {
-  files.deleteCachedFiles();
-  const file = files.createExportFile(fileName);
-  try {
-    await database.runTransaction((connection) => writeContent(connection, file));
-  } catch (error) {
-    // On a full disk, the partial file would occupy the space that the next entry needs.
+  return exportMutex.runExclusive(async () => {
     files.deleteCachedFiles();
-    throw error;
-  }
-  await files.shareFile(file.uri);
+    const file = files.createExportFile(fileName);
+    try {
+      await database.runTransaction((connection) => writeContent(connection, file));
+    } catch (error) {
+      // On a full disk, the partial file would occupy the space that the next entry needs.
+      files.deleteCachedFiles();
+      throw error;
+    }
+    await files.shareFile(file.uri);
+  });
 }

@@ -89,25 +89,35 @@ async function loadContent(
   };
 }
 
-export function createReportService({ database, gateways, stores }: ServiceContext): ReportService {
+export function createReportService({
+  database,
+  exportMutex,
+  gateways,
+  stores,
+}: ServiceContext): ReportService {
+  async function shareReport(
+    { dateRange, shouldIncludeNotes }: ReportRequest,
+    onProgress: ProgressListener,
+  ): Promise<void> {
+    gateways.files.deleteCachedFiles();
+    const format: ReportFormat = {
+      unit: stores.settings.getState().unit,
+      timeContext: stores.time.getState(),
+      shouldIncludeNotes,
+    };
+    const content = await loadContent(database, dateRange, format, onProgress);
+    const uri = await gateways.print.printToFile({
+      html: renderReportDocument(content, format).source,
+      pageFormat: getPageFormat(gateways.locale.getRegionCode()),
+      baseName: `stillair-report-${dateRange.startDate}-to-${dateRange.endDate}`,
+    });
+    onProgress(1);
+    await gateways.files.shareFile(uri);
+  }
+
   return {
     loadSummary: (dateRange) => selectReportSummary(database, dateRange),
-
-    async shareReport({ dateRange, shouldIncludeNotes }, onProgress) {
-      gateways.files.deleteCachedFiles();
-      const format: ReportFormat = {
-        unit: stores.settings.getState().unit,
-        timeContext: stores.time.getState(),
-        shouldIncludeNotes,
-      };
-      const content = await loadContent(database, dateRange, format, onProgress);
-      const uri = await gateways.print.printToFile({
-        html: renderReportDocument(content, format).source,
-        pageFormat: getPageFormat(gateways.locale.getRegionCode()),
-        baseName: `stillair-report-${dateRange.startDate}-to-${dateRange.endDate}`,
-      });
-      onProgress(1);
-      await gateways.files.shareFile(uri);
-    },
+    shareReport: (request, onProgress) =>
+      exportMutex.runExclusive(() => shareReport(request, onProgress)),
   };
 }
