@@ -13,7 +13,13 @@ export function createSensorScenario(samplesHPa: number[] | null): Scenario {
 export const coreScenarios: ScenarioMap = {
   'sample-log': {},
   'fresh-install': { createData: () => ({}), ...createSensorScenario([1013.2]) },
-  'row-states': { createData: createRowStateLog, ...createSensorScenario([1011.5]) },
+  'row-states': {
+    createData: (now) => ({
+      ...createRowStateLog(now),
+      settings: { deviceBackupChoice: 'excluded' },
+    }),
+    ...createSensorScenario([1011.5]),
+  },
   'one-year': { createData: (now) => generateSampleLog(LOG_SIZES.oneYear, now) },
   'ten-years': { createData: (now) => generateSampleLog(LOG_SIZES.tenYears, now) },
   'no-sensor': { createData: () => ({}), ...createSensorScenario(null) },

@@ -17,13 +17,7 @@ export async function countLogRecords(connection: SqlExecutor): Promise<LogCount
   return counts;
 }
 
-/** Reads at most `minimumCount` rows, whatever the size of the log. */
-export async function hasMinimumEntryCount(
-  connection: SqlExecutor,
-  minimumCount: number,
-): Promise<boolean> {
-  const rows = await connection.selectRows('SELECT id FROM entries ORDER BY createdAt LIMIT ?', [
-    minimumCount,
-  ]);
-  return rows.length === minimumCount;
+export async function hasEntries(connection: SqlExecutor): Promise<boolean> {
+  const rows = await connection.selectRows('SELECT id FROM entries LIMIT 1');
+  return rows.length > 0;
 }

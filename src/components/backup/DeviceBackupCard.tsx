@@ -1,9 +1,8 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
-import { useLogQuery } from '../../hooks/useLogQuery';
 import { useSetting } from '../../hooks/useSetting';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -11,13 +10,18 @@ import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { IconTile } from '../common/IconTile';
 
-function DeviceBackupPrompt(): ReactElement | null {
-  const { deviceBackup } = useServices();
-  const { data: hasEnoughEntries } = useLogQuery(
-    useCallback(() => deviceBackup.hasEnoughEntriesToPrompt(), [deviceBackup]),
-  );
+const MIN_ENTRY_COUNT = 3;
 
-  if (!hasEnoughEntries) {
+interface DeviceBackupCardProps {
+  loadedEntryCount: number;
+}
+
+/** Asks whether iPhone backups may contain the log, from the third entry until it is answered. */
+export function DeviceBackupCard({ loadedEntryCount }: DeviceBackupCardProps): ReactElement | null {
+  const { deviceBackup } = useServices();
+  const isAnswered = useSetting('deviceBackupChoice') !== 'unanswered';
+
+  if (isAnswered || loadedEntryCount < MIN_ENTRY_COUNT) {
     return null;
   }
   return (
@@ -45,11 +49,6 @@ function DeviceBackupPrompt(): ReactElement | null {
       </ChipRow>
     </Card>
   );
-}
-
-/** Asks whether iPhone backups may contain the log. Once answered, it runs no query. */
-export function DeviceBackupCard(): ReactElement | null {
-  return useSetting('deviceBackupChoice') === 'unanswered' ? <DeviceBackupPrompt /> : null;
 }
 
 const styles = StyleSheet.create({

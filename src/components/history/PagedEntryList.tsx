@@ -36,7 +36,11 @@ export function PagedEntryList({ query, onClearFilter }: PagedEntryListProps): R
       key={JSON.stringify(pages.filter)}
       items={pages.items}
       searchText={pages.filter.searchText}
-      header={isFilterActive(pages.filter) ? null : <DeviceBackupCard />}
+      header={
+        isFilterActive(pages.filter) ? null : (
+          <DeviceBackupCard loadedEntryCount={pages.items.length} />
+        )
+      }
       footer={footer}
       onEndReached={loadNextPage}
       onFirstVisibleIndexChange={setFirstVisibleIndex}

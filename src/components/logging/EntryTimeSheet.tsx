@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { QuickTimeGrid } from './QuickTimeGrid';
 import { useGateways } from '../../contexts/GatewaysContext';
 import type { Timestamp } from '../../domain/time';
 import type { TimeContext } from '../../domain/timeContext';
@@ -8,7 +9,6 @@ import { getCurrentTimestamp } from '../../services/clock';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
-import { QuickTimeGrid } from './QuickTimeGrid';
 
 interface EntryTimeSheetProps {
   isVisible: boolean;

@@ -1,13 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { hasMinimumEntryCount } from '../../data/logCounts';
 import type { DeviceBackupChoice } from '../../domain/settings';
 import { showBanner } from '../../stores/storeActions';
 import type { ServiceContext, Startable } from '../serviceContext';
 import type { SettingsService } from '../settingsService';
-
-const MIN_ENTRY_COUNT_FOR_PROMPT = 3;
 
 interface DeviceBackupState {
   /** Set while iOS has not accepted the stored choice, so that the actual state is unknown. */
@@ -21,12 +18,10 @@ export interface DeviceBackupService extends Startable {
   changeChoice(choice: DeviceBackupChoice): Promise<void>;
   /** A failure shows a banner and never rejects. */
   applyStoredChoice(): Promise<void>;
-  /** Whether the log is long enough to ask for a choice. */
-  hasEnoughEntriesToPrompt(): Promise<boolean>;
 }
 
 export function createDeviceBackupService(
-  { database, gateways, stores }: ServiceContext,
+  { gateways, stores }: ServiceContext,
   settings: SettingsService,
 ): DeviceBackupService {
   const store = createStore<DeviceBackupState>(() => ({ isOutOfSync: false }));
@@ -64,7 +59,6 @@ export function createDeviceBackupService(
     store,
     changeChoice: (choice) => mutex.runExclusive(() => changeChoice(choice)),
     applyStoredChoice: () => mutex.runExclusive(applyStoredChoice),
-    hasEnoughEntriesToPrompt: () => hasMinimumEntryCount(database, MIN_ENTRY_COUNT_FOR_PROMPT),
     start() {
       void mutex.runExclusive(applyStoredChoice);
       return () => undefined;

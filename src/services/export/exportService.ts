@@ -1,5 +1,5 @@
 import { forEachEntryBatch } from '../../data/bulkQueries';
-import { countLogRecords, hasMinimumEntryCount } from '../../data/logCounts';
+import { countLogRecords, hasEntries } from '../../data/logCounts';
 import { showBanner } from '../../stores/storeActions';
 import { loadEntryReadings } from '../pressure/pressureQueries';
 import { createProgressCounter, type ProgressListener } from '../progress';
@@ -20,7 +20,7 @@ export function createExportService(context: ServiceContext): ExportService {
 
   return {
     async shareCsv(onProgress) {
-      if (!(await hasMinimumEntryCount(database, 1))) {
+      if (!(await hasEntries(database))) {
         return 'noEntries';
       }
       const { unit } = stores.settings.getState();
