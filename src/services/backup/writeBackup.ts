@@ -2,22 +2,10 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type BackupHeader } from './backupSchema
 import { forEachEntryBatch, forEachReadingBatch } from '../../data/bulkQueries';
 import { countLogRecords } from '../../data/logCounts';
 import { selectSettings } from '../../data/settingsRepository';
-import type { LogEntry } from '../../domain/entry';
-import { getNoteLength, MAX_NOTE_LENGTH } from '../../domain/note';
 import type { SqlExecutor } from '../../gateways/database';
 import type { ExportFile } from '../../gateways/files';
 import { getCurrentTimestamp } from '../clock';
 import { createProgressCounter, type ProgressCounter, type ProgressListener } from '../progress';
-
-/**
- * SQLite counts a lone surrogate as one character, but its three bytes are read back as three
- * replacement characters. That can take a stored note over the limit that a restore enforces.
- */
-function repairNoteLength(entry: LogEntry): LogEntry {
-  return entry.note !== null && getNoteLength(entry.note) > MAX_NOTE_LENGTH
-    ? { ...entry, note: entry.note.replace(/\uFFFD{3}/g, '\uFFFD') }
-    : entry;
-}
 
 /** Returns a function that appends records to one open JSON array, one record per line. */
 function createRecordWriter(
@@ -52,7 +40,7 @@ export async function writeBackup(
   const headerFields = JSON.stringify(header).slice(1, -1);
 
   file.appendText(`{${headerFields},\n"entries":[`);
-  await forEachEntryBatch(connection, (entries) => writeEntries(entries.map(repairNoteLength)));
+  await forEachEntryBatch(connection, writeEntries);
   file.appendText('\n],\n"readings":[');
   await forEachReadingBatch(connection, writeReadings);
   file.appendText('\n]}\n');
