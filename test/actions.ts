@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { sort } from 'd3-array';
+import { StyleSheet } from 'react-native';
 
 import type { Fakes } from './fakes/createFakes';
 import { MOOD_NAMES, type Rating } from '../src/domain/entry';
@@ -97,8 +99,13 @@ export async function pickEntryTime(time: string) {
   await pressButton('Done');
 }
 
+/** FlashList recycles its cells, so only their offsets give the order on the screen. */
+function getCellOffset(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getCellOffset(element.parent);
+}
+
 export function getHistoryRows() {
-  return screen.queryAllByRole('button', { name: /^Entry of/ });
+  return sort(screen.queryAllByRole('button', { name: /^Entry of/ }), getCellOffset);
 }
 
 /** Opens History and then the detail of the row at `rowIndex`. */

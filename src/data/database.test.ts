@@ -1,5 +1,5 @@
-import { SqlJsGateway } from '../../test/fakes/SqlJsGateway';
 import { createDatabase } from './database';
+import { SqlJsGateway } from '../../test/fakes/SqlJsGateway';
 
 async function createTestDatabase() {
   const sqlite = await SqlJsGateway.create();

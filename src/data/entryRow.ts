@@ -1,6 +1,7 @@
 import { getEntryDate, type LogEntry, type SymptomTag } from '../domain/entry';
 import { normalizeSearchText } from '../domain/note';
 import type { LocalDate } from '../domain/time';
+import type { SqlValue } from '../gateways/database';
 
 /** The columns that `ENTRY_COLUMNS` selects. */
 export interface EntryRow extends Omit<LogEntry, 'tags'> {
@@ -35,11 +36,13 @@ export function parseEntryRow(row: EntryRow): LogEntry {
   return { ...row, tags: JSON.parse(row.tags) as SymptomTag[] };
 }
 
-export function toStoredEntryRow(entry: LogEntry): StoredEntryRow {
-  return {
+/** Returns the values of `entry` in the order of `STORED_COLUMN_NAMES`. */
+export function toColumnValues(entry: LogEntry): SqlValue[] {
+  const row: StoredEntryRow = {
     ...entry,
     tags: JSON.stringify(entry.tags),
     localDate: getEntryDate(entry),
     normalizedNote: entry.note === null ? null : normalizeSearchText(entry.note),
   };
+  return STORED_COLUMN_NAMES.map((name) => row[name]);
 }

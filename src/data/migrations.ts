@@ -18,8 +18,8 @@ export const MIGRATIONS: readonly string[] = [
     updatedAt TEXT NOT NULL,
     utcOffsetMinutes INTEGER NOT NULL CHECK (utcOffsetMinutes BETWEEN -840 AND 840),
     localDate TEXT NOT NULL,
-    mood INTEGER CHECK (mood IN (1, 2, 3, 4, 5)),
-    condition INTEGER CHECK (condition IN (1, 2, 3, 4, 5)),
+    mood INTEGER CHECK (mood BETWEEN 1 AND 5),
+    condition INTEGER CHECK (condition BETWEEN 1 AND 5),
     tags TEXT NOT NULL CHECK (json_type(tags) = 'array'),
     note TEXT CHECK (length(note) <= 500),
     normalizedNote TEXT,
@@ -48,6 +48,7 @@ export const MIGRATIONS: readonly string[] = [
     shouldWrite INTEGER NOT NULL CHECK (shouldWrite IN (0, 1)),
     UNIQUE (entryId, kind)
   );
+  CREATE INDEX pendingHealthOperationsByKind ON pendingHealthOperations (kind);
 
   CREATE TABLE draft (
     id INTEGER PRIMARY KEY CHECK (id = 1),

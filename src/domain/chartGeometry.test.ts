@@ -1,5 +1,5 @@
-import { createReading } from '../../test/fakes/records';
 import { buildChartGeometry } from './chartGeometry';
+import { createReading } from '../../test/fakes/records';
 
 const BOUNDS = { left: 0, right: 100, top: 0, bottom: 40 };
 

@@ -1,6 +1,6 @@
-import { createReading } from '../../test/fakes/records';
 import { buildChartGeometry } from './chartGeometry';
 import { buildPressureTicks, buildTimeTicks, describeChart } from './chartLabels';
+import { createReading } from '../../test/fakes/records';
 
 const readings = [
   createReading('2027-01-08T20:41Z', 1013.6),

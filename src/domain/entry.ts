@@ -1,5 +1,5 @@
 import type { PressurePoint } from './reading';
-import { type LocalDate, type Timestamp, toLocalDate } from './time';
+import { type LocalDate, type Timestamp, toLocalDate, toTimestamp } from './time';
 import type { EntryTime } from './timeContext';
 import type { Trend } from './trend';
 
@@ -61,4 +61,9 @@ export interface EntryWithReadings {
 /** Returns the calendar date of `entry` in the UTC offset that it was made in. */
 export function getEntryDate(entry: EntryTime): LocalDate {
   return toLocalDate(entry.createdAt, entry.utcOffsetMinutes);
+}
+
+/** Increases even after the clock is set back, because a restore keeps the later `updatedAt`. */
+export function getNextUpdatedAt(entry: LogEntry, now: Timestamp): Timestamp {
+  return toTimestamp(Math.max(Date.parse(now), Date.parse(entry.updatedAt) + 1));
 }

@@ -1,10 +1,10 @@
-import { createReading } from '../../test/fakes/records';
 import {
   calculateMedianHPa,
   isPressureInRange,
   isReadingAttachable,
   isReadingDue,
 } from './reading';
+import { createReading } from '../../test/fakes/records';
 
 const reading = createReading('2027-01-09T09:00Z', 1013);
 

@@ -95,6 +95,14 @@ test('edits the note of an entry that is in the future because the clock was set
   expect(selectEntry().note).toBe('edited');
 });
 
+test('increases updatedAt although the clock was set back', async () => {
+  const { selectEntry } = await renderEditor({ now: '2027-01-07T12:00Z' });
+
+  await saveEntry({ note: 'edited' });
+
+  expect(Date.parse(selectEntry().updatedAt)).toBeGreaterThan(Date.parse(entry.updatedAt));
+});
+
 test('keeps the local time of a Berlin entry edited after the clock change', async () => {
   await renderEditor({
     now: '2026-03-30T10:00+02:00',

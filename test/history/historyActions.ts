@@ -1,6 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { sort } from 'd3-array';
-import { StyleSheet } from 'react-native';
 
 import type { LogEntry } from '../../src/domain/entry';
 import {
@@ -73,14 +71,9 @@ export async function scrollToRow(rowIndex: number) {
   await advanceTime(500);
 }
 
-/** FlashList recycles its cells, so only their offsets give the order on the screen. */
-function getCellOffset(element) {
-  return StyleSheet.flatten(element.props.style)?.top ?? getCellOffset(element.parent);
-}
-
 /** Asserts that there is exactly one row for each of `texts`, from top to bottom. */
 export function expectRows(texts: string[]) {
-  const rows = sort(getHistoryRows(), getCellOffset);
+  const rows = getHistoryRows();
   expect(rows.map((row) => row.props.accessibilityLabel)).toEqual(
     texts.map((text) => expect.stringContaining(text)),
   );

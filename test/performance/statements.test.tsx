@@ -10,6 +10,7 @@ async function recordStatements(logSize) {
   const statements = [];
   const { sqlite } = await renderApp({
     ...generateSampleLog(logSize, NOW),
+    settings: { healthEnabled: true, healthEverEnabled: true },
     configureFakes: (fakes) => {
       fakes.database.onStatement = (sql, parameters) => statements.push({ sql, parameters });
     },

@@ -1,7 +1,12 @@
 import { deleteDraft } from '../../data/draftRepository';
-import { deleteEntryById, findEntryById, upsertEntries } from '../../data/entryRepository';
+import {
+  deleteEntryById,
+  findEntryById,
+  insertEntry,
+  upsertEntries,
+} from '../../data/entryRepository';
 import { updateSettingsRow } from '../../data/settingsRepository';
-import type { LogEntry } from '../../domain/entry';
+import { getNextUpdatedAt, type LogEntry } from '../../domain/entry';
 import { type EntryFormValues, toEntryContent } from '../../domain/entryForm';
 import { assertValidEntry } from '../../domain/entryValidation';
 import { type QuietLine, selectQuietLine } from '../../domain/quietLines';
@@ -54,7 +59,7 @@ export function createEntryService(
           ...toEntryContent(values),
           ...(await loadEntryPressure(connection, createdAt)),
         };
-        await upsertEntries(connection, [entry]);
+        await insertEntry(connection, entry);
         await deleteDraft(connection);
         await updateSettingsRow(connection, settingsChanges);
         await health.recordEntryChange(connection, null, entry);
@@ -73,7 +78,11 @@ export function createEntryService(
         const isTimeChanged = createdAt !== previous.createdAt;
         // An unchanged time stays valid after the phone's clock is set back.
         assertValidEntry(values, isTimeChanged ? now : createdAt);
-        let entry: LogEntry = { ...previous, ...toEntryContent(values), updatedAt: now };
+        let entry: LogEntry = {
+          ...previous,
+          ...toEntryContent(values),
+          updatedAt: getNextUpdatedAt(previous, now),
+        };
         if (isTimeChanged) {
           const { getUtcOffsetMinutes } = getEntryTimeContext(previous, stores.time.getState());
           entry = {
