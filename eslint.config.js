@@ -20,13 +20,22 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
     .map((directory) => `./src/${directory}`),
 }));
 
-const platformImports = [
+const NETWORK_MESSAGE = 'The app makes no network request.';
+const PUSH_FUNCTIONS = [
+  'getExpoPushTokenAsync',
+  'getDevicePushTokenAsync',
+  'setAutoServerRegistrationEnabledAsync',
+];
+
+const bannedImports = [
+  { name: 'expo/fetch', message: NETWORK_MESSAGE },
+  { name: 'expo-notifications', importNames: PUSH_FUNCTIONS, message: NETWORK_MESSAGE },
   { name: 'react-native', importNames: ['Platform'], message: 'src/ targets iOS only.' },
 ];
 
 const deviceImports = {
   paths: [
-    ...platformImports,
+    ...bannedImports,
     {
       name: 'react-native',
       importNames: ['AccessibilityInfo', 'Alert', 'Appearance', 'AppState', 'Linking', 'Share'],
@@ -110,7 +119,7 @@ module.exports = defineConfig([
           globals: [
             ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'].map((name) => ({
               name,
-              message: 'The app makes no network request.',
+              message: NETWORK_MESSAGE,
             })),
             { name: '__DEV__', message: 'Development behavior belongs in dev/.' },
             { name: 'Intl', message: 'Hermes implements only part of Intl. Use dayjs.' },
@@ -120,8 +129,8 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        ...['downloadFileAsync', 'getExpoPushTokenAsync', 'getDevicePushTokenAsync'].map(
-          (property) => ({ property, message: 'The app makes no network request.' }),
+        ...['downloadFileAsync', 'createDownloadTask', 'createUploadTask', 'upload'].map(
+          (property) => ({ property, message: NETWORK_MESSAGE }),
         ),
         { property: 'toSorted', message: 'Hermes may lack toSorted. Copy the array and sort it.' },
       ],
@@ -129,7 +138,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/gateways/ios/**', 'index.tsx'],
-    rules: { 'no-restricted-imports': ['error', { paths: [...platformImports, 'expo/fetch'] }] },
+    rules: { 'no-restricted-imports': ['error', { paths: bannedImports }] },
   },
   {
     files: ['src/domain/**'],
