@@ -18,5 +18,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  // Each suite loads the whole app, so a long-lived worker would keep growing.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };
