@@ -1,6 +1,17 @@
+import { requireNativeModule } from 'expo';
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { LocaleGateway } from '../locale';
+
+/**
+ * Implemented in modules/system-time-zone. Hermes caches the time zone for the life of the process,
+ * so `Date` keeps the previous offset after the phone has moved to another zone.
+ */
+interface SystemTimeZoneModule {
+  getUtcOffsetMinutes(epochMs: number): number;
+}
+
+const systemTimeZone = requireNativeModule<SystemTimeZoneModule>('SystemTimeZone');
 
 export const iosLocaleGateway: LocaleGateway = {
   getPreferences() {
@@ -14,5 +25,5 @@ export const iosLocaleGateway: LocaleGateway = {
 
   getRegionCode: () => getLocales()[0].regionCode,
 
-  getUtcOffsetMinutes: (timestamp) => -new Date(timestamp).getTimezoneOffset(),
+  getUtcOffsetMinutes: (timestamp) => systemTimeZone.getUtcOffsetMinutes(Date.parse(timestamp)),
 };
