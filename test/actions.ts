@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Fakes } from './fakes/createFakes';
 import { MOOD_NAMES, type Rating } from '../src/domain/entry';
+import { MS_PER_MINUTE } from '../src/domain/time';
 
 // Each action resolves once the database work and the renders that it caused have finished.
 
@@ -33,6 +34,15 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+/** The second press arrives before the work of the first has finished. */
+export function doubleTapButton(name: string) {
+  const button = screen.getByRole('button', { name });
+  return runAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function setSwitch(name: string | RegExp, isOn: boolean) {
   const control = screen.getByRole('switch', { name });
   return runAction(() => fireEvent(control, 'valueChange', isOn));
@@ -55,6 +65,13 @@ export async function moveToBackground(fakes: Fakes) {
 
 export function moveToForeground(fakes: Fakes) {
   return runAction(() => fakes.lifecycle.setState('active'));
+}
+
+/** Leaves the app and returns `suspendedMinutes` later. No timer runs meanwhile, as on a phone. */
+export async function reopenApp(fakes: Fakes, suspendedMinutes = 0) {
+  await moveToBackground(fakes);
+  jest.setSystemTime(Date.now() + suspendedMinutes * MS_PER_MINUTE);
+  await moveToForeground(fakes);
 }
 
 export function openTab(name: 'Now' | 'History' | 'Settings') {

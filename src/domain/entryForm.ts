@@ -81,3 +81,8 @@ export function areFormValuesEqual(left: EntryFormValues, right: EntryFormValues
     left.createdAt === right.createdAt
   );
 }
+
+/** Whether `values` hold anything besides a time. */
+export function hasFormContent(values: EntryFormValues): boolean {
+  return !areFormValuesEqual({ ...values, createdAt: null }, EMPTY_FORM_VALUES);
+}

@@ -74,6 +74,7 @@ function startServices(context: ServiceContext): Services {
     appLock,
     time,
     sampling,
+    entryForm,
     widget,
     health,
     reminders,

@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { QUIET_LINES } from '../../src/domain/quietLines';
-import { advanceTime, enterText, runAction, saveEntry, selectMood } from '../actions';
+import {
+  advanceTime,
+  doubleTapButton,
+  enterText,
+  runAction,
+  saveEntry,
+  selectMood,
+} from '../actions';
 import { renderApp } from '../renderApp';
 
 test('shows the line for 4 seconds', async () => {
@@ -52,12 +59,8 @@ test('stores three entries for two saves and a double tap on Save', async () => 
   await saveEntry({ mood: 2 });
   await advanceTime(60_000);
   await selectMood(3);
-  const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  await runAction(() => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doubleTapButton('Save');
 
   expect(sqlite.selectRows('SELECT mood FROM entries ORDER BY mood')).toEqual([
     { mood: 1 },

@@ -1,20 +1,26 @@
 import { deleteDraft, replaceDraft } from '../../data/draftRepository';
 import {
-  areFormValuesEqual,
   EMPTY_FORM_VALUES,
   type EntryFormAction,
   type EntryFormValues,
+  hasFormContent,
   reduceEntryForm,
 } from '../../domain/entryForm';
 import { getSaveErrorCode } from '../../domain/entryValidation';
 import { showBanner } from '../../stores/storeActions';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceContext, Startable } from '../serviceContext';
 import type { EntryService } from './entryService';
+import { MS_PER_MINUTE } from '../../domain/time';
+import { runWhileInForeground } from '../foreground';
 
 export const QUIET_LINE_DURATION_MS = 4000;
+const PICKED_TIME_EXPIRY_MS = 15 * MS_PER_MINUTE;
 
-/** Drives the form on Now: its draft, saving and the quiet line. */
-export interface EntryFormService {
+/**
+ * Drives the form on Now: its draft, saving and the quiet line. A time picked on an otherwise empty
+ * form is not stored and expires in the background, so that it cannot backdate an unrelated entry.
+ */
+export interface EntryFormService extends Startable {
   /** During the quiet line, `action` ends the line and applies to an empty form. */
   dispatchAction: (action: EntryFormAction) => void;
   /** Does nothing during a save or the quiet line. A failure sets `errorCode` and keeps the values. */
@@ -38,9 +44,7 @@ export function createEntryFormService(
 
   async function persistDraft(values: EntryFormValues): Promise<void> {
     try {
-      await (areFormValuesEqual(values, EMPTY_FORM_VALUES)
-        ? deleteDraft(database)
-        : replaceDraft(database, values));
+      await (hasFormContent(values) ? replaceDraft(database, values) : deleteDraft(database));
       hasReportedDraftFailure = false;
     } catch {
       // Every keystroke writes the draft, so consecutive failures are reported once.
@@ -94,5 +98,21 @@ export function createEntryFormService(
     }
   }
 
-  return { dispatchAction, submitForm, resetForm };
+  return {
+    dispatchAction,
+    submitForm,
+    resetForm,
+
+    start() {
+      let expiryTimeMs = Infinity;
+      return runWhileInForeground(gateways.lifecycle, () => {
+        if (Date.now() >= expiryTimeMs && !hasFormContent(stores.entryForm.getState().values)) {
+          resetForm();
+        }
+        return () => {
+          expiryTimeMs = Date.now() + PICKED_TIME_EXPIRY_MS;
+        };
+      });
+    },
+  };
 }
