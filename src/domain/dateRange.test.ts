@@ -22,6 +22,8 @@ test.each([
   ['Asia/Kolkata', '2027-01-09', '2027-01-08T18:30:00.000Z', '2027-01-09T18:29:59.999Z'],
   ['America/New_York', '2026-11-01', '2026-11-01T04:00:00.000Z', '2026-11-02T04:59:59.999Z'],
   ['Pacific/Auckland', '2026-09-27', '2026-09-26T12:00:00.000Z', '2026-09-27T10:59:59.999Z'],
+  ['America/Santiago', '2026-09-06', '2026-09-06T04:00:00.000Z', '2026-09-07T02:59:59.999Z'],
+  ['Africa/Cairo', '2026-04-24', '2026-04-23T22:00:00.000Z', '2026-04-24T20:59:59.999Z'],
 ])('in %s, %s lasts from %s to %s', (timeZone, date, start, end) => {
   const locale = new FakeLocaleGateway();
   locale.setTimeZone(timeZone);

@@ -9,7 +9,7 @@ import {
   type TimeWindow,
   toTimestamp,
 } from './time';
-import type { TimeContext } from './timeContext';
+import { getLocalDate, type TimeContext } from './timeContext';
 
 /** A span of calendar dates that includes both endpoints. */
 export interface DateRange {
@@ -36,7 +36,9 @@ export function getDayStart(date: LocalDate, context: TimeContext): Timestamp {
   const utcMidnight = toTimestamp(date);
   // The second lookup corrects for a clock change between local midnight and UTC midnight.
   const estimate = addMinutes(utcMidnight, -context.getUtcOffsetMinutes(utcMidnight));
-  return addMinutes(utcMidnight, -context.getUtcOffsetMinutes(estimate));
+  const midnight = addMinutes(utcMidnight, -context.getUtcOffsetMinutes(estimate));
+  // Where a clock change skips midnight, as in Chile, the day starts with that change.
+  return getLocalDate(midnight, context) === date ? midnight : estimate;
 }
 
 /** Returns the last millisecond of `date` in the phone's time zone. */

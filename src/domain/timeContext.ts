@@ -1,4 +1,4 @@
-import type { LocalDate, Timestamp } from './time';
+import { type LocalDate, type Timestamp, toLocalDate } from './time';
 
 export interface LocalePreferences {
   uses24HourClock: boolean;
@@ -16,6 +16,14 @@ export interface TimeContext extends LocalePreferences {
 export interface EntryTime {
   createdAt: Timestamp;
   utcOffsetMinutes: number;
+}
+
+/** Returns the calendar date of `timestamp` in the time zone of `context`. */
+export function getLocalDate(
+  timestamp: Timestamp,
+  context: Pick<TimeContext, 'getUtcOffsetMinutes'>,
+): LocalDate {
+  return toLocalDate(timestamp, context.getUtcOffsetMinutes(timestamp));
 }
 
 /** A daylight saving change since `createdAt` does not count as another time zone. */

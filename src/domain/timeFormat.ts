@@ -4,19 +4,15 @@ import {
   parseLocalDate,
   shiftLocalDate,
   type Timestamp,
-  toLocalDate,
   toWallClock,
 } from './time';
 import {
   type EntryTime,
   getEntryTimeContext,
+  getLocalDate,
   isFromOtherTimeZone,
   type TimeContext,
 } from './timeContext';
-
-function getLocalDate(timestamp: Timestamp, context: TimeContext): LocalDate {
-  return toLocalDate(timestamp, context.getUtcOffsetMinutes(timestamp));
-}
 
 function formatWallClock(timestamp: Timestamp, template: string, context: TimeContext): string {
   return toWallClock(timestamp, context.getUtcOffsetMinutes(timestamp)).format(template);

@@ -1,5 +1,4 @@
-import { toLocalDate } from './time';
-import type { TimeContext } from './timeContext';
+import { getLocalDate, type TimeContext } from './timeContext';
 import { formatClockTime, formatDateTime } from './timeFormat';
 import { formatPressure } from './units';
 import type { WidgetSnapshot } from './widgetSnapshot';
@@ -20,7 +19,7 @@ export function createWidgetContent(
   context: TimeContext,
 ): WidgetContent {
   const { hPa, takenAt, unit } = snapshot;
-  const isFromToday = toLocalDate(takenAt, context.getUtcOffsetMinutes(takenAt)) === context.today;
+  const isFromToday = getLocalDate(takenAt, context) === context.today;
   return {
     ...snapshot,
     isStale,

@@ -1,23 +1,21 @@
 import { getCurrentTimestamp } from './clock';
 import { runWhileInForeground } from './foreground';
 import type { ServiceContext, Startable } from './serviceContext';
-import { toLocalDate, toWallClock } from '../domain/time';
-import type { TimeContext } from '../domain/timeContext';
+import { getDayStart } from '../domain/dateRange';
+import { shiftLocalDate } from '../domain/time';
+import { getLocalDate, type TimeContext } from '../domain/timeContext';
 import type { LocaleGateway } from '../gateways/locale';
 
 export function readTimeContext(locale: LocaleGateway): TimeContext {
-  const now = getCurrentTimestamp();
   return {
     ...locale.getPreferences(),
-    today: toLocalDate(now, locale.getUtcOffsetMinutes(now)),
+    today: getLocalDate(getCurrentTimestamp(), locale),
     getUtcOffsetMinutes: (timestamp) => locale.getUtcOffsetMinutes(timestamp),
   };
 }
 
-function getMsUntilMidnight(locale: LocaleGateway): number {
-  const now = getCurrentTimestamp();
-  const wallClock = toWallClock(now, locale.getUtcOffsetMinutes(now));
-  return wallClock.add(1, 'day').startOf('day').diff(wallClock);
+function getMsUntilNextDay(context: TimeContext): number {
+  return Date.parse(getDayStart(shiftLocalDate(context.today, 1), context)) - Date.now();
 }
 
 /** Refreshes the time store at midnight and on each return, when the zone or formats may differ. */
@@ -25,8 +23,9 @@ export function createTimeService({ gateways, stores }: ServiceContext): Startab
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshTimeContext(): void {
-    stores.time.setState(readTimeContext(gateways.locale));
-    midnightTimer = setTimeout(refreshTimeContext, getMsUntilMidnight(gateways.locale));
+    const timeContext = readTimeContext(gateways.locale);
+    stores.time.setState(timeContext);
+    midnightTimer = setTimeout(refreshTimeContext, getMsUntilNextDay(timeContext));
   }
 
   return {
