@@ -49,6 +49,17 @@ describe('the pressure at save', () => {
 
     expect(sqlite.selectRows('SELECT trend FROM entries')).toEqual([{ trend: 'rising' }]);
   });
+
+  test('increases updatedAt when it arrives, so that a restore carries it over', async () => {
+    const { sqlite } = await renderApp();
+    await saveEntry({ mood: 3 });
+
+    await finishMeasurement();
+
+    expect(sqlite.selectRows('SELECT updatedAt FROM entries')).toEqual([
+      { updatedAt: '2027-01-09T09:41:05.000Z' },
+    ]);
+  });
 });
 
 describe('logging something earlier', () => {
@@ -120,6 +131,18 @@ describe('midnight', () => {
     await advanceTime(2 * 60_000);
 
     expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+  });
+
+  test('is on time on a day that a clock change shortens', async () => {
+    await renderApp({
+      now: '2026-03-08T01:00-05:00',
+      timeZone: 'America/New_York',
+      configureFakes: (fakes) => (fakes.pressureSource.samplesHPa = null),
+    });
+
+    await advanceTime(Date.parse('2026-03-09T00:00-04:00') - Date.now());
+
+    expect(screen.getByText('Monday, March 9')).toBeOnTheScreen();
   });
 });
 

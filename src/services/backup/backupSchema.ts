@@ -78,9 +78,7 @@ export const entrySchema: Schema<LogEntry> = z
     id: idSchema,
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
-    utcOffsetMinutes: z
-      .number()
-      .check(z.gte(-MAX_UTC_OFFSET_MINUTES), z.lte(MAX_UTC_OFFSET_MINUTES)),
+    utcOffsetMinutes: z.int().check(z.gte(-MAX_UTC_OFFSET_MINUTES), z.lte(MAX_UTC_OFFSET_MINUTES)),
     mood: z.nullable(z.literal(RATINGS)),
     condition: z.nullable(z.literal(RATINGS)),
     tags: z.pipe(

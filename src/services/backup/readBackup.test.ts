@@ -63,6 +63,7 @@ test.each([
   ['updatedAt', 1796112000000],
   ['utcOffsetMinutes', 841],
   ['utcOffsetMinutes', -841],
+  ['utcOffsetMinutes', 5.5],
   ['mood', 0],
   ['mood', 2.5],
   ['mood', '2'],

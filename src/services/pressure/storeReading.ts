@@ -5,6 +5,7 @@ import { incrementEntriesRevision } from '../../stores/storeActions';
 import { getCurrentTimestamp } from '../clock';
 import type { ServiceContext } from '../serviceContext';
 import { loadEntryPressure } from './pressureQueries';
+import { getNextUpdatedAt } from '../../domain/entry';
 
 /** Stores `reading` and attaches it to the entries that were saved while it was being measured. */
 export async function storeReading(
@@ -13,13 +14,13 @@ export async function storeReading(
 ): Promise<void> {
   const updatedEntryCount = await database.runTransaction(async (connection) => {
     await insertReadings(connection, [reading]);
-    const entries = await listEntriesInWindow(connection, {
-      start: reading.takenAt,
-      end: getCurrentTimestamp(),
-    });
+    const now = getCurrentTimestamp();
+    const entries = await listEntriesInWindow(connection, { start: reading.takenAt, end: now });
     for (const entry of entries) {
       const pressure = await loadEntryPressure(connection, entry.createdAt);
-      await upsertEntries(connection, [{ ...entry, ...pressure }]);
+      await upsertEntries(connection, [
+        { ...entry, ...pressure, updatedAt: getNextUpdatedAt(entry, now) },
+      ]);
     }
     return entries.length;
   });
