@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
 
+import { useTask } from './useTask';
 import { useGateways } from '../contexts/GatewaysContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { LogEntry } from '../domain/entry';
@@ -26,11 +27,16 @@ export function useEntryEditor(entry: LogEntry): EntryEditor {
   const { alerts, haptics } = useGateways();
   const { entries } = useServices();
   const [values, dispatchAction] = useReducer(reduceEntryForm, entry, toFormValues);
-  const [failure, setFailure] = useState<{ values: EntryFormValues; code: SaveErrorCode }>();
-  const [isFinished, setIsFinished] = useState(false);
+  const [submittedValues, setSubmittedValues] = useState<EntryFormValues>();
+  const { state: save, runTask } = useTask();
+  const isSaved = save.status === 'succeeded';
   const hasEdits = !areFormValuesEqual(values, toFormValues(entry));
 
-  usePreventRemove(hasEdits && !isFinished, ({ data }) => {
+  usePreventRemove(hasEdits && !isSaved, ({ data }) => {
+    // Edits that are being saved can no longer be discarded.
+    if (save.status === 'running') {
+      return;
+    }
     void alerts
       .requestConfirmation({
         title: 'Discard your changes?',
@@ -43,28 +49,24 @@ export function useEntryEditor(entry: LogEntry): EntryEditor {
 
   // Closing waits for the render in which usePreventRemove stops blocking it.
   useEffect(() => {
-    if (isFinished) {
+    if (isSaved) {
       navigation.goBack();
     }
-  }, [isFinished, navigation]);
+  }, [isSaved, navigation]);
 
   async function saveEdits(): Promise<void> {
-    try {
-      if (hasEdits) {
-        await entries.updateEntry(entry.id, values);
-      }
-    } catch (error) {
-      setFailure({ values, code: getSaveErrorCode(error) });
-      return;
+    setSubmittedValues(values);
+    if (hasEdits) {
+      await entries.updateEntry(entry.id, values);
     }
-    setIsFinished(true);
     haptics.playEffect('success');
   }
 
   return {
     values,
-    errorCode: failure?.values === values ? failure.code : null,
+    errorCode:
+      save.status === 'failed' && values === submittedValues ? getSaveErrorCode(save.error) : null,
     dispatchAction,
-    submitForm: () => void saveEdits(),
+    submitForm: () => runTask(saveEdits),
   };
 }

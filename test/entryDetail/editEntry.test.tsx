@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  doubleTapButton,
   enterText,
   openEntryDetail,
   pickEntryTime,
@@ -10,6 +11,7 @@ import {
   selectMood,
 } from '../actions';
 import { NOW } from '../createDevice';
+import { suspendQueries } from '../fakes/historyStatements';
 import { createEntry, createReading } from '../fakes/records';
 import { renderApp } from '../renderApp';
 
@@ -133,7 +135,30 @@ test('keeps the edits when the write fails', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('edited');
 });
 
+test('saves once for a double tap on Save', async () => {
+  const { fakes } = await renderEditor();
+  await enterText('Note', 'edited');
+
+  await doubleTapButton('Save');
+
+  expect(fakes.haptics.playedEffects).toEqual(['success']);
+});
+
 describe('Cancel', () => {
+  test('does not offer to discard edits that are being saved', async () => {
+    const { fakes } = await renderEditor({
+      // The save waits behind the Health status query of Entry detail.
+      configureFakes: (deviceFakes) =>
+        suspendQueries(deviceFakes, /FROM pendingHealthOperations WHERE entryId/),
+      settings: { healthEverEnabled: true },
+    });
+    await saveEntry({ note: 'edited' });
+
+    await pressButton('Cancel');
+
+    expect(fakes.alerts.visibleAlert).toBeNull();
+  });
+
   test('closes the form at once without edits', async () => {
     await renderEditor();
 
