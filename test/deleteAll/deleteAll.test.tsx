@@ -15,6 +15,7 @@ import { createEntry, createReading } from '../fakes/records';
 import { renderLinkedApp, setHealthLink } from '../health/healthActions';
 import { renderApp } from '../renderApp';
 import { CONFIRMATION_LABEL, deleteAllData, openDeleteAll } from './deleteAllActions';
+import { openReportScreen } from '../report/reportActions';
 
 const reading = createReading(NOW, 998.4);
 const log = {
@@ -210,6 +211,29 @@ describe('afterwards', () => {
     await deleteAllData();
 
     expect(fakes.files.cachedFiles.size).toBe(0);
+  });
+
+  test('leaves no file of a report that was still rendering', async () => {
+    const { fakes } = await openReportScreen(log);
+    fakes.print.rendering = new Promise((resolve) => setTimeout(resolve, 1000));
+    await pressButton('Create PDF');
+    await openTab('Settings');
+    await advanceTime(100);
+
+    await deleteAllData();
+    await advanceTime(1000);
+
+    expect(fakes.files.cachedFiles.size).toBe(0);
+  });
+
+  test('keeps no reading of a measurement that was in progress', async () => {
+    const { sqlite } = await renderApp();
+    await advanceTime(3000);
+
+    await deleteAllData();
+    await advanceTime(3000);
+
+    expect(sqlite.selectRows('SELECT id FROM readings')).toEqual([]);
   });
 
   test('leaves no sample in Health, even with the link off', async () => {

@@ -2,13 +2,15 @@ import { createServices } from '../../src/services/createServices';
 import { createDevice, NOW } from '../createDevice';
 import { createEntry } from '../fakes/records';
 
+const ENTRY = createEntry(NOW);
+
 async function createReportDevice() {
-  const device = await createDevice({ entries: [createEntry(NOW)] });
-  const { report } = await createServices(device.gateways);
+  const device = await createDevice({ entries: [ENTRY] });
+  const { entries, report } = await createServices(device.gateways);
   await jest.advanceTimersByTimeAsync(0);
   const shareReport = (startDate: string, endDate: string) =>
     report.shareReport({ dateRange: { startDate, endDate }, shouldIncludeNotes: false }, jest.fn());
-  return { ...device, shareReport };
+  return { ...device, entries, shareReport };
 }
 
 test.each([
@@ -33,4 +35,15 @@ test('scans neither the entries nor the readings', async () => {
     .join('\n');
   expect(queryPlans).toContain('entriesByLocalDate');
   expect(queryPlans).not.toMatch(/SCAN (entries|readings)/);
+});
+
+test('lists every entry that its summary counts although one is deleted meanwhile', async () => {
+  const { entries, fakes, shareReport } = await createReportDevice();
+  jest
+    .spyOn(fakes.database, 'onStatement')
+    .mockImplementationOnce(() => entries.deleteEntry(ENTRY.id));
+
+  await shareReport('2027-01-01', '2027-01-09');
+
+  expect(fakes.print.lastRequest.html).toMatch(/1 entry.*Mood 3, Okay/s);
 });

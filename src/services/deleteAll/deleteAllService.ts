@@ -18,7 +18,7 @@ const TRANSACTION_SHARE_WITH_HEALTH = 0.5;
 /** Clearing the time of the last save cancels the follow-up reminder. */
 const SETTINGS_CHANGES = { lastEntrySavedAt: null };
 
-export interface DeletionCounts extends LogCounts {
+interface DeletionCounts extends LogCounts {
   healthSampleCount: number;
 }
 
@@ -53,7 +53,7 @@ async function deleteLogRecords(
 }
 
 export function createDeleteAllService(
-  { database, gateways, stores }: ServiceContext,
+  { database, exportMutex, gateways, stores }: ServiceContext,
   { entryForm, health, sampling }: DeleteAllDependencies,
 ): DeleteAllService {
   /** Resolves to the kinds of which the deleted entries had samples in Health. */
@@ -111,6 +111,8 @@ export function createDeleteAllService(
     }),
 
     async deleteAllData(onProgress) {
+      // A running export would write its file after the cache has been cleared.
+      await exportMutex.waitForUnlock();
       const { healthEverEnabled } = stores.settings.getState();
       const transactionShare = healthEverEnabled ? TRANSACTION_SHARE_WITH_HEALTH : 1;
       const linkedKinds = await clearDatabase((fraction) =>

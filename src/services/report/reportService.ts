@@ -105,7 +105,9 @@ export function createReportService({
       timeContext: stores.time.getState(),
       shouldIncludeNotes,
     };
-    const content = await loadContent(database, dateRange, format, onProgress);
+    const content = await database.runTransaction((connection) =>
+      loadContent(connection, dateRange, format, onProgress),
+    );
     const uri = await gateways.print.printToFile({
       html: renderReportDocument(content, format).source,
       pageFormat: getPageFormat(gateways.locale.getRegionCode()),
