@@ -6,6 +6,8 @@ const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|REPLACE|UPDATE|DELETE)/;
 export class InterceptingDatabaseGateway implements DatabaseGateway {
   shouldFailOpen = false;
   shouldFailWrites = false;
+  /** The delay between `onStatement` and the statement. */
+  latencyMs = 0;
   /** Runs before each statement. If it throws, the statement fails without running. */
   onStatement: (sql: string, parameters: SqlValue[]) => void = () => undefined;
   private readonly gateway: DatabaseGateway;
@@ -38,6 +40,9 @@ export class InterceptingDatabaseGateway implements DatabaseGateway {
     this.onStatement(sql, parameters);
     if (this.shouldFailWrites && WRITE_STATEMENT_PATTERN.test(sql)) {
       throw new Error('database or disk is full');
+    }
+    if (this.latencyMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     }
     return runStatement();
   }
