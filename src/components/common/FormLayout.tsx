@@ -4,6 +4,7 @@ import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from './ScreenScrollView';
 import { SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
@@ -23,17 +24,21 @@ interface FormLayoutProps {
 }
 
 /**
- * Keeps `footer` in view on every screen size. It is pinned below the scrolling content; while the
- * keyboard would cover it there, it follows the content, which is scrolled to its end.
+ * Keeps `footer` reachable on every screen size. It is pinned below the scrolling content, and
+ * follows the content instead while the keyboard would cover it or large text would make it cover
+ * the content.
  */
 export function FormLayout({ footer, children }: FormLayoutProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
+  const [pinnedFooterHeight, setPinnedFooterHeight] = useState(0);
+  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isFooterInline = useIsFocused() && isKeyboardVisible;
+  const isPinnedFooterCovered = useIsFocused() && isKeyboardVisible && !isLargeText;
+  const isFooterInline = isPinnedFooterCovered || isLargeText;
   useScrollToTop(scrollView);
 
-  function handleContentSizeChange(): void {
-    if (isFooterInline) {
+  function revealFooter(): void {
+    if (isPinnedFooterCovered) {
       scrollView.current?.scrollToEnd();
     }
   }
@@ -43,13 +48,25 @@ export function FormLayout({ footer, children }: FormLayoutProps): ReactElement 
       <ScreenScrollView
         ref={scrollView}
         alwaysBounceVertical={false}
-        onContentSizeChange={handleContentSizeChange}
         contentContainerStyle={styles.content}
       >
         {children}
-        {isFooterInline && <View style={styles.footer}>{footer}</View>}
+        {isFooterInline && (
+          <View onLayout={revealFooter} style={styles.footer}>
+            {footer}
+          </View>
+        )}
       </ScreenScrollView>
-      {!isFooterInline && <View style={[styles.footer, styles.pinnedFooter]}>{footer}</View>}
+      {!isFooterInline && (
+        <View
+          onLayout={(event) => setPinnedFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, styles.pinnedFooter]}
+        >
+          {footer}
+        </View>
+      )}
+      {/* The scroll view must keep its frame, because its keyboard inset is not recalculated. */}
+      {isPinnedFooterCovered && <View style={{ height: pinnedFooterHeight }} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
+import { FormLayout } from '../../components/common/FormLayout';
 import { Notice } from '../../components/common/Notice';
 import { ProgressMeter } from '../../components/common/ProgressMeter';
-import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { RangeContents } from '../../components/report/RangeContents';
 import { RangeSection } from '../../components/report/RangeSection';
 import { SettingsSection } from '../../components/settings/SettingsSection';
@@ -30,9 +30,30 @@ export function ReportScreen(): ReactElement {
     runTask((onProgress) => report.shareReport({ dateRange, shouldIncludeNotes }, onProgress));
   }
 
-  return (
+  const footer = (
     <>
-      <ScreenScrollView>
+      {state.status === 'failed' && (
+        <Notice
+          tone="error"
+          message="Couldn't create the report. Check that your iPhone has free storage, then try again."
+        />
+      )}
+      {state.status === 'running' ? (
+        <ProgressMeter label="Creating the report…" fraction={state.fraction} />
+      ) : (
+        <Button
+          label="Create PDF"
+          icon="share-outline"
+          isDisabled={summaryQuery.data === undefined || summaryQuery.errorCode !== null}
+          onPress={createReport}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <FormLayout footer={footer}>
+      <View style={styles.sections}>
         <RangeSection selection={selection} dateRange={dateRange} onChange={setSelection} />
         <SettingsSection>
           <SwitchRow
@@ -45,35 +66,11 @@ export function ReportScreen(): ReactElement {
           />
         </SettingsSection>
         <RangeContents query={summaryQuery} dayCount={countDays(dateRange)} />
-      </ScreenScrollView>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.footer}
-        contentContainerStyle={styles.footerContent}
-      >
-        {state.status === 'failed' && (
-          <Notice
-            tone="error"
-            message="Couldn't create the report. Check that your iPhone has free storage, then try again."
-          />
-        )}
-        {state.status === 'running' ? (
-          <ProgressMeter label="Creating the report…" fraction={state.fraction} />
-        ) : (
-          <Button
-            label="Create PDF"
-            icon="share-outline"
-            isDisabled={summaryQuery.data === undefined || summaryQuery.errorCode !== null}
-            onPress={createReport}
-          />
-        )}
-      </ScrollView>
-    </>
+      </View>
+    </FormLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  // With large text, the footer scrolls instead of covering the screen.
-  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  footerContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  sections: { gap: SPACE.lg, paddingTop: SPACE.sm },
 });
