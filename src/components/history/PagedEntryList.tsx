@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EntryList } from './EntryList';
 import { NoMatchesState } from './NoMatchesState';
-import { isFilterActive } from '../../domain/entryFilter';
+import { type EntryFilter, isFilterActive } from '../../domain/entryFilter';
 import type { EntryPagesQuery } from '../../hooks/useEntryPages';
 import { DeviceBackupCard } from '../backup/DeviceBackupCard';
 import { Chip } from '../common/Chip';
@@ -12,18 +12,18 @@ import { Notice } from '../common/Notice';
 interface PagedEntryListProps {
   /** A query that has either data or a failure. */
   query: EntryPagesQuery;
-  onClearFilter: () => void;
+  onChangeFilter: (filter: EntryFilter) => void;
 }
 
 /** The List view of History. */
-export function PagedEntryList({ query, onClearFilter }: PagedEntryListProps): ReactElement {
+export function PagedEntryList({ query, onChangeFilter }: PagedEntryListProps): ReactElement {
   const { data: pages, retryQuery, loadNextPage, setFirstVisibleIndex } = query;
 
   if (!pages) {
     return <ErrorState title="Couldn't load your entries" onRetry={retryQuery} />;
   }
   if (pages.items.length === 0) {
-    return <NoMatchesState filter={pages.filter} onClearFilter={onClearFilter} />;
+    return <NoMatchesState filter={pages.filter} onChangeFilter={onChangeFilter} />;
   }
   const footer = pages.hasNextPageFailed ? (
     <Notice tone="error" message="Couldn't load older entries.">

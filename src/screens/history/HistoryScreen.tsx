@@ -51,7 +51,7 @@ export function HistoryScreen(): ReactElement {
     >
       <FilterBar filter={filter} counts={pages?.counts ?? null} onChange={setFilter} />
       {view === 'list' ? (
-        <PagedEntryList query={query} onClearFilter={() => setFilter(EMPTY_FILTER)} />
+        <PagedEntryList query={query} onChangeFilter={setFilter} />
       ) : (
         <CalendarView filter={filter} />
       )}
