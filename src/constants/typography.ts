@@ -55,8 +55,9 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** Dynamic Type limits for the variants that are large already. The others scale without limit. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,
-  title: 1.7,
-  subtitle: 2.4,
+  title: 2,
+  subtitle: 2.7,
+  heading: 3.1,
 };
 
 /** The Dynamic Type limit of text that must fit a navigation bar or a cell of a fixed grid. */

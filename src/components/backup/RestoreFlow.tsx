@@ -1,16 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BackupPreview } from './BackupPreview';
 import { RestoreResult } from './RestoreResult';
-import { SPACE } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTask } from '../../hooks/useTask';
 import type { Backup } from '../../services/backup/backupSchema';
 import type { RestoreCounts } from '../../services/backup/mergeBackup';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { FormLayout } from '../common/FormLayout';
 import { IconDisc } from '../common/IconDisc';
 import { IllustratedMessage } from '../common/IllustratedMessage';
@@ -51,10 +51,10 @@ export function RestoreFlow({ backup, onClose }: RestoreFlowProps): ReactElement
       {state.status === 'running' ? (
         <ProgressMeter label="Restoring…" fraction={state.fraction} />
       ) : (
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button label="Cancel" variant="secondary" onPress={onClose} style={styles.action} />
           <Button label="Restore" onPress={startRestore} style={styles.action} />
-        </View>
+        </ButtonRow>
       )}
     </>
   );
@@ -71,6 +71,5 @@ export function RestoreFlow({ backup, onClose }: RestoreFlowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: { flexGrow: 1 },
 });

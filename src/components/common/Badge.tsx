@@ -25,7 +25,8 @@ export function Badge({ label, isMuted = false }: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.pill,
+    maxWidth: '100%',
     paddingHorizontal: SPACE.sm + SPACE.xxs,
     paddingVertical: SPACE.xs,
   },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { ScalingPressable } from './ScalingPressable';
 import { FLOATING_SHADOW } from '../../constants/colors';
@@ -37,7 +38,11 @@ export function Banner(): ReactElement | null {
         onPress={() => hideBanner(stores)}
         style={styles.target}
       >
-        <Notice tone="error" message={message} />
+        <Notice
+          tone="error"
+          message={message}
+          accessory={<Icon name="close" color="secondaryText" />}
+        />
       </ScalingPressable>
     </View>
   );

@@ -12,6 +12,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 const LABEL_COLORS = {
   primary: 'onAccentText',
   secondary: 'text',
+  highlighted: 'accentText',
   destructive: 'destructiveText',
 } as const satisfies Record<string, TextColor>;
 
@@ -48,7 +49,7 @@ export function Button({
         styles.button,
         !hasAccentFill && {
           backgroundColor: isDisabled ? colors.raisedSurface : colors.surface,
-          borderColor: colors.cardBorder,
+          borderColor: variant === 'highlighted' ? colors.accentBorder : colors.cardBorder,
           borderWidth: BORDER_WIDTH,
         },
         style,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AccentFill } from './AccentFill';
 import { AppText } from './AppText';
 import { ScalingPressable } from './ScalingPressable';
-import { MIN_TOUCH_TARGET, RADIUS, SPACE } from '../../constants/layout';
+import { BORDER_WIDTH, MIN_TOUCH_TARGET, RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 
 interface ChipProps {
@@ -31,7 +31,13 @@ export function Chip({ label, role, isChecked, onPress }: ChipProps): ReactEleme
       <View
         style={[
           styles.chip,
-          { backgroundColor: isButton ? colors.accentSurface : colors.raisedSurface },
+          isButton
+            ? {
+                backgroundColor: colors.accentSurface,
+                borderColor: colors.accentBorder,
+                borderWidth: BORDER_WIDTH,
+              }
+            : { backgroundColor: colors.raisedSurface },
         ]}
       >
         {isChecked && <AccentFill />}
@@ -49,7 +55,7 @@ export function Chip({ label, role, isChecked, onPress }: ChipProps): ReactEleme
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: SPACE.xs },
   chip: {
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.pill,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_TARGET - 2 * SPACE.xs,
     overflow: 'hidden',

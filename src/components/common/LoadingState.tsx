@@ -23,6 +23,6 @@ export function LoadingState(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACE.md, padding: SPACE.lg },
+  container: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   placeholder: { borderRadius: RADIUS.card, height: PLACEHOLDER_HEIGHT },
 });

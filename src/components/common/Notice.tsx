@@ -17,10 +17,12 @@ interface NoticeProps {
   message: string;
   /** Shown below the message, such as a button that resolves it. */
   children?: ReactNode;
+  /** Shown at the trailing edge. */
+  accessory?: ReactNode;
 }
 
 /** The outcome of an action, shown in place and announced to VoiceOver. */
-export function Notice({ tone, message, children }: NoticeProps): ReactElement {
+export function Notice({ tone, message, children, accessory }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { icon, iconColor, surface } = TONES[tone];
   useAnnouncement(message);
@@ -33,6 +35,7 @@ export function Notice({ tone, message, children }: NoticeProps): ReactElement {
         </AppText>
         {children}
       </View>
+      {accessory}
     </View>
   );
 }

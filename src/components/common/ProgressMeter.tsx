@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { RADIUS, SPACE } from '../../constants/layout';
+import { BUTTON_HEIGHT, RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 
 interface ProgressMeterProps {
@@ -40,7 +40,14 @@ export function ProgressMeter({ label, fraction }: ProgressMeterProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm },
+  // As high as the button that it replaces, so that nothing around it moves.
+  card: {
+    gap: SPACE.xs,
+    justifyContent: 'center',
+    minHeight: BUTTON_HEIGHT,
+    paddingBottom: SPACE.sm,
+    paddingTop: SPACE.xs,
+  },
   labels: { flexDirection: 'row', gap: SPACE.md },
   label: { flex: 1 },
   bar: { borderRadius: RADIUS.full, height: SPACE.xs },

@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.raisedSurface }]}>
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.inactiveTrack }]}>
               <AppText
                 variant="caption"
                 weight="semibold"

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { ScreenScrollView } from './ScreenScrollView';
 import { TextButton } from './TextButton';
 import { SPACE } from '../../constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOpenNowRequest } from '../../hooks/useOpenNowRequest';
 
@@ -37,7 +38,12 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps): Reac
     >
       <View style={[styles.sheet, { backgroundColor: colors.background }]}>
         <View style={styles.header}>
-          <AppText role="heading" variant="subtitle" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="subtitle"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <TextButton label="Done" onPress={onClose} />

@@ -6,6 +6,7 @@ import type { IconName } from './Icon';
 import { ICON_ROW_TEXT_INSET, IconTile } from './IconTile';
 import { RowGroup } from './RowGroup';
 import { SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export interface Topic {
   icon: IconName;
@@ -19,11 +20,12 @@ interface TopicListProps {
 
 /** A card of short explanations, each with an icon. */
 export function TopicList({ topics }: TopicListProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <RowGroup dividerInset={ICON_ROW_TEXT_INSET}>
       {topics.map(({ icon, title, description }) => (
         <View key={title} style={styles.row}>
-          <IconTile icon={icon} />
+          {!isLargeText && <IconTile icon={icon} />}
           <View style={styles.text}>
             <AppText role="heading" weight="semibold">
               {title}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { formatCount } from '../../domain/countFormat';
@@ -13,6 +13,7 @@ import {
   toggleFilterTag,
 } from '../../domain/entryFilter';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
@@ -72,7 +73,7 @@ export function FilterSheet({
           </FormField>
         </Card>
       </Section>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label="Reset"
           variant="secondary"
@@ -85,13 +86,12 @@ export function FilterSheet({
           onPress={onClose}
           style={styles.resultButton}
         />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.lg, paddingVertical: SPACE.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   resultButton: { flexGrow: 1, flexShrink: 1 },
 });

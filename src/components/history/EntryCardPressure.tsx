@@ -5,6 +5,7 @@ import { SPACE } from '../../constants/layout';
 import type { EntryWithReadings } from '../../domain/entry';
 import { formatMovement, summarizeMovement } from '../../domain/movement';
 import { formatPressureValue, type PressureUnit } from '../../domain/units';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { CompactChart } from '../charts/CompactChart';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -16,10 +17,11 @@ interface EntryCardPressureProps extends EntryWithReadings {
 }
 
 export function EntryCardPressure({ entry, readings, unit }: EntryCardPressureProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const movement = summarizeMovement(readings);
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
+    <View style={!isLargeText && styles.row}>
+      <View style={[styles.text, !isLargeText && styles.textInRow]}>
         {entry.pressureHPa !== null && (
           <AppText weight="semibold">
             {formatPressureValue(entry.pressureHPa, unit)}
@@ -40,7 +42,8 @@ export function EntryCardPressure({ entry, readings, unit }: EntryCardPressurePr
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
-  text: { flex: 1, gap: SPACE.xxs },
+  text: { gap: SPACE.xxs },
+  textInRow: { flex: 1 },
   movement: {
     alignItems: 'center',
     columnGap: SPACE.xs + SPACE.xxs,

@@ -5,6 +5,7 @@ import { SPACE } from '../../constants/layout';
 import { addMinutes, type Timestamp } from '../../domain/time';
 import type { TimeContext } from '../../domain/timeContext';
 import { formatClockTime } from '../../domain/timeFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ScalingPressable } from '../common/ScalingPressable';
@@ -26,6 +27,7 @@ interface QuickTimeGridProps {
 }
 
 export function QuickTimeGrid({ now, timeContext, onSelect }: QuickTimeGridProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
       {QUICK_OFFSETS.map(({ label, minutes }) => {
@@ -38,13 +40,13 @@ export function QuickTimeGrid({ now, timeContext, onSelect }: QuickTimeGridProps
             aria-label={label}
             accessibilityHint={clockTime}
             onPress={() => onSelect(minutes === 0 ? null : timestamp)}
-            style={styles.cell}
+            style={isLargeText ? styles.fullWidthCell : styles.cell}
           >
             <Card style={styles.card}>
-              <AppText weight="semibold" color="accentText">
+              <AppText weight="semibold" color="accentText" style={styles.text}>
                 {label}
               </AppText>
-              <AppText variant="caption" color="secondaryText">
+              <AppText variant="caption" color="secondaryText" style={styles.text}>
                 {clockTime}
               </AppText>
             </Card>
@@ -57,6 +59,13 @@ export function QuickTimeGrid({ now, timeContext, onSelect }: QuickTimeGridProps
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  cell: { flexGrow: 1, minWidth: '30%' },
-  card: { alignItems: 'center', paddingHorizontal: SPACE.xs, paddingVertical: SPACE.lg },
+  cell: { flexGrow: 1, width: '30%' },
+  fullWidthCell: { width: '100%' },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.lg,
+  },
+  text: { textAlign: 'center' },
 });

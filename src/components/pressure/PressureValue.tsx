@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MAX_FONT_SCALES } from '../../constants/typography';
 import { formatPressureValue, type PressureUnit } from '../../domain/units';
 import { AppText } from '../common/AppText';
 
@@ -24,6 +25,7 @@ export function PressureValue({ hPa, unit, isDimmed = false }: PressureValueProp
         variant="heading"
         weight="medium"
         color="secondaryText"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
         style={styles.unit}
       >{` ${unit}`}</AppText>
     </AppText>

@@ -11,12 +11,14 @@ interface TrendBadgeProps {
   trend: Trend;
   /** Defaults to whether `trend` is unknown. */
   isMuted?: boolean;
+  allowFontScaling?: boolean;
 }
 
 /** Rising and falling share one color, since neither is good or bad. */
 export function TrendBadge({
   trend,
   isMuted = trend === 'unknown',
+  allowFontScaling = true,
 }: TrendBadgeProps): ReactElement {
   const { colors } = useTheme();
   const color = isMuted ? 'secondaryText' : 'accentText';
@@ -28,7 +30,13 @@ export function TrendBadge({
       ]}
     >
       <TrendArrow trend={trend} color={color} />
-      <AppText variant="caption" weight="semibold" color={color} style={styles.label}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={color}
+        allowFontScaling={allowFontScaling}
+        style={styles.label}
+      >
         {TREND_LABELS[trend]}
       </AppText>
     </View>
@@ -38,7 +46,7 @@ export function TrendBadge({
 const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.pill,
     flexDirection: 'row',
     gap: SPACE.xs,
     maxWidth: '100%',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SettingsRow, type SettingsRowContent } from './SettingsRow';
 import { SPACE } from '../../constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ScalingPressable } from '../common/ScalingPressable';
@@ -14,6 +15,7 @@ interface LinkRowProps extends SettingsRowContent {
 }
 
 export function LinkRow({ value, onPress, ...content }: LinkRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <ScalingPressable
       role="button"
@@ -24,11 +26,14 @@ export function LinkRow({ value, onPress, ...content }: LinkRowProps): ReactElem
       <SettingsRow {...content}>
         <View style={styles.accessory}>
           {value !== undefined && (
-            <AppText color="secondaryText" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            <AppText
+              color="secondaryText"
+              maxFontSizeMultiplier={isLargeText ? undefined : COMPACT_MAX_FONT_SCALE}
+            >
               {value}
             </AppText>
           )}
-          <Icon name="chevron-forward" color="secondaryText" />
+          {!isLargeText && <Icon name="chevron-forward" color="secondaryText" />}
         </View>
       </SettingsRow>
     </ScalingPressable>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BUTTON_HEIGHT, SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -25,10 +26,11 @@ export function SettingsRow({
   isDestructive = false,
   children,
 }: SettingsRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
-      <IconTile icon={icon} />
-      <View style={styles.text}>
+    <View style={[styles.row, isLargeText && styles.stackedRow]}>
+      {!isLargeText && <IconTile icon={icon} />}
+      <View style={!isLargeText && styles.text}>
         <AppText weight="medium" color={isDestructive ? 'destructiveText' : 'text'}>
           {label}
         </AppText>
@@ -38,7 +40,7 @@ export function SettingsRow({
           </AppText>
         )}
       </View>
-      {children}
+      <View>{children}</View>
     </View>
   );
 }
@@ -51,6 +53,13 @@ const styles = StyleSheet.create({
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
+  },
+  stackedRow: {
+    alignItems: 'flex-start',
+    flexDirection: 'column',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.md,
   },
   text: { flex: 1 },
 });

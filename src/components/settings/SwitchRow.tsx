@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Switch } from 'react-native';
 
 import { SettingsRow, type SettingsRowContent } from './SettingsRow';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -25,12 +25,7 @@ export function SwitchRow({
         disabled={isDisabled}
         onValueChange={onChange}
         trackColor={{ false: colors.inactiveTrack, true: colors.accent }}
-        style={styles.switch}
       />
     </SettingsRow>
   );
 }
-
-const styles = StyleSheet.create({
-  switch: { alignSelf: 'center' },
-});

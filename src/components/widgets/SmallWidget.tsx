@@ -44,6 +44,7 @@ export function SmallWidget({ content }: SmallWidgetProps): ReactElement {
           <TrendBadge
             trend={content.trend}
             isMuted={content.isStale || content.trend === 'unknown'}
+            allowFontScaling={false}
           />
           <PictureText variant="micro" weight="regular" color="secondaryText">
             {content.formattedTime}
@@ -62,13 +63,11 @@ export function SmallWidget({ content }: SmallWidgetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The size is a minimum, because TrendBadge follows Dynamic Type.
   widget: {
     alignItems: 'flex-start',
     borderRadius: WIDGET_RADIUS,
+    height: WIDGET_SIZE,
     justifyContent: 'space-between',
-    maxWidth: '100%',
-    minHeight: WIDGET_SIZE,
     minWidth: WIDGET_SIZE,
     paddingHorizontal: WIDGET_PADDING,
     paddingVertical: WIDGET_PADDING,
