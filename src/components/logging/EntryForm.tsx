@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { ChoiceFields } from './ChoiceFields';
 import { EntryTimeSheet } from './EntryTimeSheet';
@@ -9,10 +9,12 @@ import { SAVE_ERROR_MESSAGES } from './saveErrorMessages';
 import { SPACE } from '../../constants/layout';
 import type { EntryFormAction, EntryFormValues } from '../../domain/entryForm';
 import { hasRating, type SaveErrorCode } from '../../domain/entryValidation';
+import type { Timestamp } from '../../domain/time';
 import type { TimeContext } from '../../domain/timeContext';
 import { formatTimeRelativeTo } from '../../domain/timeFormat';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { FormLayout } from '../common/FormLayout';
 import { Notice } from '../common/Notice';
@@ -21,6 +23,8 @@ interface EntryFormProps {
   /** Scrolls with the form, above its fields. */
   header: ReactNode;
   values: EntryFormValues;
+  /** The time button is highlighted while `values.createdAt` differs from this. */
+  initialCreatedAt?: Timestamp | null;
   errorCode: SaveErrorCode | null;
   /** Replaces the time and Save buttons. */
   quietLine?: string | null;
@@ -33,6 +37,7 @@ interface EntryFormProps {
 export function EntryForm({
   header,
   values,
+  initialCreatedAt = null,
   errorCode,
   quietLine = null,
   timeContext,
@@ -61,9 +66,9 @@ export function EntryForm({
     quietLine === null ? (
       <>
         {errorCode && <Notice tone="error" message={SAVE_ERROR_MESSAGES[errorCode]} />}
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
-            variant="secondary"
+            variant={createdAt === initialCreatedAt ? 'secondary' : 'highlighted'}
             icon="time-outline"
             label={timeLabel}
             accessibilityLabel={`Time: ${timeLabel}`}
@@ -76,7 +81,7 @@ export function EntryForm({
             onPress={handleSubmit}
             style={styles.saveButton}
           />
-        </View>
+        </ButtonRow>
       </>
     ) : (
       <QuietLineMessage text={quietLine} />
@@ -114,7 +119,6 @@ export function EntryForm({
 
 const styles = StyleSheet.create({
   fields: { flexGrow: 1, gap: SPACE.md, justifyContent: 'space-around' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   timeButton: { maxWidth: '100%' },
   saveButton: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ import { getEntryTimeContext } from '../../domain/timeContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import type { RootScreenProps } from '../../navigation/routes';
+import { getCurrentTimestamp } from '../../services/clock';
 
 export function EditEntryScreen({ route }: RootScreenProps<'EditEntry'>): ReactElement {
   const { entry } = route.params;
@@ -18,16 +19,19 @@ export function EditEntryScreen({ route }: RootScreenProps<'EditEntry'>): ReactE
   const timeContext = getEntryTimeContext(entry, useTimeContext());
   const { values, errorCode, dispatchAction, submitForm } = useEntryEditor(entry);
 
+  const createdAt = values.createdAt ?? getCurrentTimestamp();
+  const utcOffsetMinutes = timeContext.getUtcOffsetMinutes(createdAt);
+
   const header = (
     <>
-      <EntryHeading entry={{ ...entry, mood: values.mood }} />
+      <EntryHeading entry={{ ...entry, mood: values.mood, createdAt, utcOffsetMinutes }} />
       <RowGroup>
         <EntryPressureRow
           entry={entry}
           description={
             values.createdAt === entry.createdAt
-              ? 'Stays the same unless you change the time.'
-              : 'Will be replaced by the reading at the new time, if any.'
+              ? 'Stays the same unless you change the time'
+              : 'Will be replaced by the reading at the new time, if any'
           }
         />
       </RowGroup>
@@ -38,6 +42,7 @@ export function EditEntryScreen({ route }: RootScreenProps<'EditEntry'>): ReactE
       <EntryForm
         header={header}
         values={values}
+        initialCreatedAt={entry.createdAt}
         errorCode={errorCode}
         timeContext={timeContext}
         onAction={dispatchAction}
