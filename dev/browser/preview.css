@@ -50,11 +50,16 @@ html {
   justify-content: space-between;
 }
 
+#panel button + button {
+  margin-left: 4px;
+}
+
 #panel pre {
   font-size: 11px;
   margin: 0;
   max-height: 160px;
   overflow: auto;
+  white-space: pre-wrap;
 }
 
 /* The rules below make the browser's controls resemble the native ones that they stand in for. */
@@ -72,7 +77,7 @@ body :is(input, textarea) {
 
 [aria-modal='true'] > div {
   background: rgb(0 0 0 / 50%) !important;
-  padding-top: 8vh;
+  padding-top: 7vh;
 }
 
 [aria-modal='true'] > div > div {
@@ -113,6 +118,7 @@ div:has(> input[role='switch']) {
     height: 27px !important;
     left: 2px;
     margin: 0 !important;
+    top: 2px;
     width: 27px !important;
   }
 

@@ -10,16 +10,18 @@ export function createSensorScenario(samplesHPa: number[] | null): Scenario {
   };
 }
 
+export const ROW_STATE_SCENARIO: Scenario = {
+  createData: (now) => ({
+    ...createRowStateLog(now),
+    settings: { deviceBackupChoice: 'excluded' },
+  }),
+  ...createSensorScenario([1011.5]),
+};
+
 export const coreScenarios: ScenarioMap = {
   'sample-log': {},
   'fresh-install': { createData: () => ({}), ...createSensorScenario([1013.2]) },
-  'row-states': {
-    createData: (now) => ({
-      ...createRowStateLog(now),
-      settings: { deviceBackupChoice: 'excluded' },
-    }),
-    ...createSensorScenario([1011.5]),
-  },
+  'row-states': ROW_STATE_SCENARIO,
   'one-year': { createData: (now) => generateSampleLog(LOG_SIZES.oneYear, now) },
   'ten-years': { createData: (now) => generateSampleLog(LOG_SIZES.tenYears, now) },
   'no-sensor': { createData: () => ({}), ...createSensorScenario(null) },

@@ -1,7 +1,7 @@
 import type { FakeHealthGateway } from '../../test/fakes/FakeHealthGateway';
 import { generateSampleLog, LOG_SIZES } from '../sampleLog';
 import { seedHealth } from '../seedHealth';
-import { createRowStateLog } from './rowStates';
+import { ROW_STATE_SCENARIO } from './coreScenarios';
 import type { Scenario, ScenarioMap } from './scenario';
 
 function createUnlinkedScenario(behavior: Partial<FakeHealthGateway>): Scenario {
@@ -13,7 +13,7 @@ function createLinkedScenario(behavior: Partial<FakeHealthGateway> = {}): Scenar
 }
 
 export const healthScenarios: ScenarioMap = {
-  'health-on': { ...createLinkedScenario(), createData: createRowStateLog },
+  'health-on': { ...ROW_STATE_SCENARIO, prepareDatabase: seedHealth },
   'health-partial': createLinkedScenario({ authorizedKinds: ['headache', 'fatigue'] }),
   'health-denied': createUnlinkedScenario({ authorizedKinds: [] }),
   'health-revoked': createLinkedScenario({ authorizedKinds: [] }),
