@@ -87,7 +87,7 @@ describe('the summary', () => {
       throw new Error('disk I/O error');
     });
     await pressControl('radio', '90 days');
-    expectRefusal(/Couldn't read your entries/);
+    expectRefusal(/Couldn't load your entries/);
 
     await pressButton('Try again');
 

@@ -10,6 +10,7 @@ import { SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { buildChartGeometry } from '../../domain/chartGeometry';
 import { buildPressureTicks, buildTimeTicks, describeChart } from '../../domain/chartLabels';
+import { formatCount } from '../../domain/countFormat';
 import type { PressurePoint } from '../../domain/reading';
 import type { TimeWindow } from '../../domain/time';
 import type { TimeContext } from '../../domain/timeContext';
@@ -18,6 +19,7 @@ import { formatPressure } from '../../domain/units';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useSetting } from '../../hooks/useSetting';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 
 const CHART_HEIGHT = 148;
 const BASELINE_Y = 128;
@@ -30,6 +32,7 @@ interface DetailChartProps {
   window: TimeWindow;
   tickStepHours: number;
   timeContext: TimeContext;
+  isPartial: boolean;
 }
 
 /** A chart with axes. A tap, or a drag after a long press, shows the nearest reading. */
@@ -38,6 +41,7 @@ export function DetailChart({
   window,
   tickStepHours,
   timeContext,
+  isPartial,
 }: DetailChartProps): ReactElement {
   const { colors } = useTheme();
   const unit = useSetting('unit');
@@ -128,10 +132,24 @@ export function DetailChart({
           </Svg>
         </View>
       </GestureDetector>
+      <View style={styles.caption}>
+        <AppText variant="footnote" color="secondaryText">
+          {formatCount(readings.length, 'reading', 'readings')}
+          {geometry.dottedPath !== '' && ' · dotted where there are none'}
+        </AppText>
+        {isPartial && <Badge label="partial" isMuted />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   plot: { marginVertical: SPACE.xs },
+  caption: {
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
 });

@@ -54,8 +54,8 @@ export function DeleteAllForm({ onConfirm }: DeleteAllFormProps): ReactElement {
     <ScreenScrollView contentContainerStyle={styles.content}>
       <IllustratedMessage
         illustration={<IconDisc icon="trash-outline" isDestructive />}
-        title="This can’t be undone"
-        description="Your log will be erased. Your settings stay."
+        title="This can't be undone"
+        description="Your log will be deleted. Your settings stay."
       />
       <RowGroup>
         <ValueRow label="Entries" value={formatInteger(entryCount)} />
@@ -74,7 +74,8 @@ export function DeleteAllForm({ onConfirm }: DeleteAllFormProps): ReactElement {
       <Section title={CONFIRMATION_LABEL}>
         <TextField
           label={CONFIRMATION_LABEL}
-          placeholder={CONFIRMATION_WORD}
+
+          icon="create-outline"
           value={typedText}
           onChangeText={handleChangeText}
           autoCapitalize="characters"

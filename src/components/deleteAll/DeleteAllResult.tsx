@@ -10,7 +10,7 @@ import { HealthAccessNotice } from '../health/HealthAccessNotice';
 const FAILURE_MESSAGES: Record<CleanupFailure, string> = {
   overview: 'Now and the widgets may show your last reading until you open Stillair again.',
   cachedFiles:
-    "Couldn't remove the temporary copies of your exports. Stillair will try again the next time it starts.",
+    "Couldn't remove the temporary copies of your exports. Stillair will try again the next time you open it.",
   healthFailed:
     'Some samples are still in Health. Stillair will try again the next time you open it.',
   healthDenied: 'Some samples are still in Health because access is off. Allow it to remove them.',

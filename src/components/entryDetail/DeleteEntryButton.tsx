@@ -20,7 +20,7 @@ export function DeleteEntryButton({ entryId }: DeleteEntryButtonProps): ReactEle
       haptics.playEffect('warning');
       const isConfirmed = await alerts.requestConfirmation({
         title: 'Delete this entry?',
-        message: 'This can’t be undone.',
+        message: "This can't be undone.",
         confirmLabel: 'Delete',
         cancelLabel: 'Cancel',
       });

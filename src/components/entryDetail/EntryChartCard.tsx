@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
-import { formatCount } from '../../domain/countFormat';
 import {
   ENTRY_WINDOW_HOURS,
   formatMovement,
@@ -16,7 +15,6 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import type { EntryDetail } from '../../services/history/historyService';
 import { DetailChart } from '../charts/DetailChart';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
 
@@ -52,23 +50,16 @@ export function EntryChartCard({ detail }: EntryChartCardProps): ReactElement {
       </View>
       {readings.length === 0 ? (
         <AppText variant="caption" color="secondaryText" style={styles.emptyText}>
-          {`No readings were taken in the ${windowHours} hours before this entry. Stillair reads pressure only while it is open.`}
+          {`No readings were taken in the ${windowHours} hours before this entry. Stillair reads pressure only while it's open.`}
         </AppText>
       ) : (
-        <>
-          <DetailChart
-            readings={readings}
-            window={getWindowEndingAt(detail.entry.createdAt, windowHours)}
-            tickStepHours={isOverview ? 12 : 2}
-            timeContext={timeContext}
-          />
-          <View style={styles.row}>
-            <AppText variant="footnote" color="secondaryText">
-              {`${formatCount(readings.length, 'reading', 'readings')} · dotted where there are none`}
-            </AppText>
-            {movement.isPartial && <Badge label="partial" isMuted />}
-          </View>
-        </>
+        <DetailChart
+          readings={readings}
+          window={getWindowEndingAt(detail.entry.createdAt, windowHours)}
+          tickStepHours={isOverview ? 12 : 2}
+          timeContext={timeContext}
+          isPartial={movement.isPartial}
+        />
       )}
     </Card>
   );

@@ -13,7 +13,7 @@ export function HealthAccessNotice({ message }: HealthAccessNoticeProps): ReactE
   return (
     <Notice tone="info" message={message}>
       <AppText variant="caption" color="secondaryText">
-        In Settings, go to Privacy & Security › Health › Stillair.
+        In the Settings app, go to Privacy & Security › Health › Stillair.
       </AppText>
       <OpenSettingsChip />
     </Notice>

@@ -13,7 +13,7 @@ import { OpenSettingsChip } from '../common/OpenSettingsChip';
 const NOTICES: Record<SensorFault, { title: string; description: string }> = {
   unavailable: {
     title: 'No pressure sensor',
-    description: 'This iPhone can’t measure air pressure. You can still log how you feel.',
+    description: "This iPhone can't measure air pressure. You can still log how you feel.",
   },
   denied: {
     title: 'Sensor access is off',
@@ -21,7 +21,7 @@ const NOTICES: Record<SensorFault, { title: string; description: string }> = {
   },
   noResponse: {
     title: 'No response',
-    description: 'The pressure sensor didn’t respond. You can still log how you feel.',
+    description: "The pressure sensor didn't respond. You can still log how you feel.",
   },
   outOfRange: {
     title: 'Out of range',
@@ -29,7 +29,7 @@ const NOTICES: Record<SensorFault, { title: string; description: string }> = {
   },
   storageFailed: {
     title: 'Reading not stored',
-    description: 'Stillair couldn’t store the reading. Your iPhone may be out of storage.',
+    description: "Stillair couldn't store the reading. Your iPhone may be out of storage.",
   },
 };
 

@@ -9,6 +9,9 @@ import { useSetting } from '../../hooks/useSetting';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
+const EXPLANATION =
+  "A trend takes two readings about 3 hours apart, and Stillair reads pressure only while it's open.";
+
 function describeTrendCount(trendCount: number): string {
   return trendCount === 0
     ? 'No times are 3 hours apart yet'
@@ -25,10 +28,7 @@ export function ReminderOverviewCard(): ReactElement {
       <AppText role="heading" variant="heading">
         Why 3 hours?
       </AppText>
-      <AppText color="secondaryText">
-        A trend takes two readings about 3 hours apart, and Stillair reads pressure only while it’s
-        open.
-      </AppText>
+      <AppText color="secondaryText">{EXPLANATION}</AppText>
       <ReminderTimeline times={times} isExample={isExample} />
       <AppText
         variant="caption"

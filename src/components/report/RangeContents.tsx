@@ -33,7 +33,7 @@ export function RangeContents({ query, dayCount }: RangeContentsProps): ReactEle
   }
   if (hasFailed) {
     return (
-      <Notice tone="error" message="Couldn't read your entries. Nothing in your log was changed.">
+      <Notice tone="error" message="Couldn't load your entries. Nothing in your log was changed.">
         <Chip role="button" label="Try again" onPress={retryQuery} />
       </Notice>
     );

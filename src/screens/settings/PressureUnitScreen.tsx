@@ -30,7 +30,7 @@ export function PressureUnitScreen(): ReactElement {
       </Card>
       <Section
         title="Unit"
-        footnote="Applies to every value, chart and widget. Your stored readings don’t change."
+        footnote="Applies to every value, chart and widget. Your stored readings don't change."
       >
         <Card>
           <Picker

@@ -63,7 +63,7 @@ export function PrivacyScreen(): ReactElement {
       </Section>
       <Section
         title="Only if you choose"
-        footnote="Delete all data in Settings erases your log from this iPhone. It can't reach backups or files you have shared."
+        footnote="“Delete all data” in Settings erases your log from this iPhone. It can't reach backups or files you have shared."
       >
         <TopicList topics={OPT_IN_TOPICS} />
       </Section>

@@ -40,7 +40,7 @@ const HELP_TOPICS: Topic[] = [
   {
     icon: 'refresh-outline',
     title: 'Tap for a new reading',
-    description: 'Stillair reads pressure only while it’s open. Tap any widget to open Now.',
+    description: "Stillair reads pressure only while it's open. Tap any widget to open Now.",
   },
 ];
 
