@@ -6,10 +6,13 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/*.{ts,tsx}', 'test/!(f
 
 /** Directories of src/, outermost first. A layer imports only itself and later layers. */
 const LAYERS = [
+  ['navigation'],
   ['screens'],
-  ['components', 'hooks', 'contexts'],
-  ['stores', 'services'],
-  ['data', 'gateways'],
+  ['components'],
+  ['hooks', 'contexts'],
+  ['services'],
+  ['stores', 'data'],
+  ['gateways', 'constants'],
   ['domain'],
 ];
 
@@ -18,6 +21,8 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1)
     .flat()
     .map((directory) => `./src/${directory}`),
+  // navigation/routes.ts holds only the route types.
+  except: ['./routes.ts'],
 }));
 
 const NETWORK_MESSAGE = 'The app makes no network request.';
@@ -29,6 +34,7 @@ const PUSH_FUNCTIONS = [
 
 const bannedImports = [
   { name: 'expo/fetch', message: NETWORK_MESSAGE },
+  { name: 'expo-file-system/legacy', message: NETWORK_MESSAGE },
   { name: 'expo-notifications', importNames: PUSH_FUNCTIONS, message: NETWORK_MESSAGE },
   { name: 'react-native', importNames: ['Platform'], message: 'src/ targets iOS only.' },
 ];
@@ -38,13 +44,23 @@ const deviceImports = {
     ...bannedImports,
     {
       name: 'react-native',
-      importNames: ['AccessibilityInfo', 'Alert', 'Appearance', 'AppState', 'Linking', 'Share'],
+      importNames: [
+        'AccessibilityInfo',
+        'Alert',
+        'Appearance',
+        'AppState',
+        'Linking',
+        'NativeModules',
+        'Share',
+        'useColorScheme',
+      ],
       message: 'Use a gateway.',
     },
   ],
   patterns: [
     {
       group: [
+        'expo',
         'expo-*',
         '!expo-font',
         '!expo-linear-gradient',
@@ -107,7 +123,16 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             { target: ['./src', './index.tsx'], from: ['./dev', './test', './bench', './e2e'] },
-            { target: ['./src/!(gateways)/**', './src/*.tsx'], from: './src/gateways/ios' },
+            {
+              target: ['./src/!(gateways)/**', './src/gateways/*.ts', './src/*.tsx'],
+              from: './src/gateways/ios',
+            },
+            {
+              target: ['./src/navigation', './src/screens', './src/components', './src/hooks'],
+              from: './src/data',
+              except: ['./openDatabase.ts'],
+              message: 'Use a service.',
+            },
           ],
         },
       ],
@@ -121,6 +146,7 @@ module.exports = defineConfig([
               name,
               message: NETWORK_MESSAGE,
             })),
+            ...['global', 'self', 'window'].map((name) => ({ name, message: 'Use globalThis.' })),
             { name: '__DEV__', message: 'Development behavior belongs in dev/.' },
             { name: 'Intl', message: 'Hermes implements only part of Intl. Use dayjs.' },
             { name: 'crypto', message: 'Hermes has no crypto global. Use createUuid.' },
@@ -133,6 +159,14 @@ module.exports = defineConfig([
           (property) => ({ property, message: NETWORK_MESSAGE }),
         ),
         { property: 'toSorted', message: 'Hermes may lack toSorted. Copy the array and sort it.' },
+        {
+          property: 'getTimezoneOffset',
+          message: 'Hermes caches the time zone. Use the locale gateway.',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'ImportExpression', message: 'A dynamic import evades the import rules.' },
       ],
     },
   },
@@ -141,12 +175,18 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: bannedImports }] },
   },
   {
-    files: ['src/domain/**'],
+    // The benchmark loads these layers in plain Node.
+    files: ['src/{domain,data,stores,services}/**'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', '@react*', 'expo', 'expo-*', '@expo*'] },
+        {
+          patterns: [
+            ...deviceImports.patterns,
+            { group: ['react*', '@react*', 'expo-*', '@expo*'] },
+          ],
+        },
       ],
     },
   },
