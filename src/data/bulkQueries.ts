@@ -1,5 +1,5 @@
 import { BATCH_SIZE } from './batches';
-import { ENTRY_COLUMNS, type EntryRow, parseEntryRow } from './entryRow';
+import { selectEntries } from './entryRow';
 import type { LogEntry } from '../domain/entry';
 import type { PressureReading } from '../domain/reading';
 import type { SqlExecutor } from '../gateways/database';
@@ -25,14 +25,15 @@ export function forEachEntryBatch(
   connection: SqlExecutor,
   handleBatch: BatchHandler<LogEntry>,
 ): Promise<void> {
-  return forEachBatch(async (lastEntry) => {
-    const rows = await connection.selectRows<EntryRow>(
-      `SELECT ${ENTRY_COLUMNS} FROM entries WHERE (createdAt, id) > (?, ?)
-       ORDER BY createdAt, id LIMIT ?`,
-      [lastEntry?.createdAt ?? '', lastEntry?.id ?? '', ENTRY_BATCH_SIZE],
-    );
-    return rows.map(parseEntryRow);
-  }, handleBatch);
+  return forEachBatch(
+    (lastEntry) =>
+      selectEntries(connection, 'WHERE (createdAt, id) > (?, ?) ORDER BY createdAt, id LIMIT ?', [
+        lastEntry?.createdAt ?? '',
+        lastEntry?.id ?? '',
+        ENTRY_BATCH_SIZE,
+      ]),
+    handleBatch,
+  );
 }
 
 /** Passes every reading to `handleBatch`, oldest first. No batch is empty. */
@@ -52,13 +53,11 @@ export function forEachReadingBatch(
 }
 
 /** Omits the ids that no entry has. */
-export async function listEntriesByIds(
+export function listEntriesByIds(
   connection: SqlExecutor,
   ids: readonly string[],
 ): Promise<LogEntry[]> {
-  const rows = await connection.selectRows<EntryRow>(
-    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
-  );
-  return rows.map(parseEntryRow);
+  return selectEntries(connection, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
 }

@@ -6,7 +6,7 @@ import type { SqlConnection, SqlExecutor } from '../gateways/database';
 export interface Database extends SqlExecutor {
   /**
    * Commits if `callback` resolves and rolls back if it rejects. `callback` must use the
-   * connection that it receives: a call on this database would wait for the transaction forever.
+   * connection that it receives: a call on this database would deadlock.
    */
   runTransaction<Result>(callback: (connection: SqlExecutor) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

@@ -1,10 +1,4 @@
-import {
-  ENTRY_COLUMNS,
-  type EntryRow,
-  parseEntryRow,
-  STORED_COLUMN_NAMES,
-  toColumnValues,
-} from './entryRow';
+import { selectEntries, STORED_COLUMN_NAMES, toColumnValues } from './entryRow';
 import type { LogEntry } from '../domain/entry';
 import type { TimeWindow } from '../domain/time';
 import type { SqlExecutor } from '../gateways/database';
@@ -39,20 +33,16 @@ export async function deleteEntryById(connection: SqlExecutor, id: string): Prom
 }
 
 export async function findEntryById(connection: SqlExecutor, id: string): Promise<LogEntry | null> {
-  const [row] = await connection.selectRows<EntryRow>(
-    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE id = ?`,
-    [id],
-  );
-  return row ? parseEntryRow(row) : null;
+  const [entry] = await selectEntries(connection, 'WHERE id = ?', [id]);
+  return entry ?? null;
 }
 
-export async function listEntriesInWindow(
+export function listEntriesInWindow(
   connection: SqlExecutor,
   { start, end }: TimeWindow,
 ): Promise<LogEntry[]> {
-  const rows = await connection.selectRows<EntryRow>(
-    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE createdAt BETWEEN ? AND ? ORDER BY createdAt, id`,
-    [start, end],
-  );
-  return rows.map(parseEntryRow);
+  return selectEntries(connection, 'WHERE createdAt BETWEEN ? AND ? ORDER BY createdAt, id', [
+    start,
+    end,
+  ]);
 }

@@ -1,7 +1,7 @@
 import { getEntryDate, type LogEntry, type SymptomTag } from '../domain/entry';
-import { normalizeSearchText } from '../domain/note';
+import { normalizeSearchText } from '../domain/noteSearch';
 import type { LocalDate } from '../domain/time';
-import type { SqlValue } from '../gateways/database';
+import type { SqlExecutor, SqlValue } from '../gateways/database';
 
 /** The columns that `ENTRY_COLUMNS` selects. */
 export interface EntryRow extends Omit<LogEntry, 'tags'> {
@@ -34,6 +34,19 @@ export const ENTRY_COLUMNS = ENTRY_COLUMN_NAMES.join(', ');
 
 export function parseEntryRow(row: EntryRow): LogEntry {
   return { ...row, tags: JSON.parse(row.tags) as SymptomTag[] };
+}
+
+/** `clauses` is the SQL that follows `FROM entries`. */
+export async function selectEntries(
+  connection: SqlExecutor,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<LogEntry[]> {
+  const rows = await connection.selectRows<EntryRow>(
+    `SELECT ${ENTRY_COLUMNS} FROM entries ${clauses}`,
+    parameters,
+  );
+  return rows.map(parseEntryRow);
 }
 
 /** Returns the values of `entry` in the order of `STORED_COLUMN_NAMES`. */

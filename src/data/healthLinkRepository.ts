@@ -1,3 +1,4 @@
+import { selectSingleRow } from './selectSingleRow';
 import type { HealthKind } from '../domain/health';
 import type { Timestamp } from '../domain/time';
 import type { SqlExecutor } from '../gateways/database';
@@ -55,8 +56,9 @@ export async function listLinkedKinds(connection: SqlExecutor): Promise<HealthKi
 }
 
 export async function countHealthLinks(connection: SqlExecutor): Promise<number> {
-  const [row] = await connection.selectRows<{ linkCount: number }>(
+  const { linkCount } = await selectSingleRow<{ linkCount: number }>(
+    connection,
     'SELECT count(*) AS linkCount FROM healthLinks',
   );
-  return row?.linkCount ?? 0;
+  return linkCount;
 }

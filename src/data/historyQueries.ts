@@ -1,7 +1,8 @@
 import { rollup } from 'd3-array';
 
-import { ENTRY_COLUMNS, type EntryRow, parseEntryRow } from './entryRow';
+import { selectEntries } from './entryRow';
 import { buildFilterPredicate } from './filterPredicate';
+import { selectSingleRow } from './selectSingleRow';
 import {
   getFirstDate,
   type LocalMonth,
@@ -21,33 +22,32 @@ export interface PageRequest {
 }
 
 /** Returns one page of entries, newest first. */
-export async function listEntryPage(
+export function listEntryPage(
   connection: SqlExecutor,
   { cursor, limit, filter = EMPTY_FILTER }: PageRequest,
 ): Promise<LogEntry[]> {
   const predicate = buildFilterPredicate(filter);
-  const rows = await connection.selectRows<EntryRow>(
-    `SELECT ${ENTRY_COLUMNS} FROM entries
-     WHERE ${predicate.sql} ${cursor ? 'AND (createdAt, id) < (?, ?)' : ''}
+  return selectEntries(
+    connection,
+    `WHERE ${predicate.sql} ${cursor ? 'AND (createdAt, id) < (?, ?)' : ''}
      ORDER BY createdAt DESC, id DESC LIMIT ?`,
     [...predicate.parameters, ...(cursor ? [cursor.createdAt, cursor.id] : []), limit],
   );
-  return rows.map(parseEntryRow);
 }
 
 /** Returns the matching entries of `date`, newest first. */
-export async function listEntriesOnDate(
+export function listEntriesOnDate(
   connection: SqlExecutor,
   date: LocalDate,
   filter: EntryFilter,
 ): Promise<LogEntry[]> {
   const predicate = buildFilterPredicate(filter);
-  const rows = await connection.selectRows<EntryRow>(
-    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE localDate = ? AND ${predicate.sql}
+  return selectEntries(
+    connection,
+    `WHERE localDate = ? AND ${predicate.sql}
      ORDER BY createdAt DESC, id DESC`,
     [date, ...predicate.parameters],
   );
-  return rows.map(parseEntryRow);
 }
 
 export async function listMoodsByDate(
@@ -69,17 +69,17 @@ export async function listMoodsByDate(
   );
 }
 
-export async function countMatchingEntries(
+export function countMatchingEntries(
   connection: SqlExecutor,
   filter: EntryFilter,
 ): Promise<MatchCounts> {
   const predicate = buildFilterPredicate(filter);
-  const [counts = { matchCount: 0, totalCount: 0 }] = await connection.selectRows<MatchCounts>(
+  return selectSingleRow<MatchCounts>(
+    connection,
     `SELECT count(*) AS matchCount, (SELECT count(*) FROM entries) AS totalCount
      FROM entries WHERE ${predicate.sql}`,
     predicate.parameters,
   );
-  return counts;
 }
 
 export async function countEntriesByMonth(

@@ -1,3 +1,4 @@
+import { selectSingleRow } from './selectSingleRow';
 import type { SqlExecutor } from '../gateways/database';
 
 export interface LogCounts {
@@ -6,15 +7,12 @@ export interface LogCounts {
 }
 
 /** Scans an index of each table, so its cost grows with the log. */
-export async function countLogRecords(connection: SqlExecutor): Promise<LogCounts> {
-  const [counts] = await connection.selectRows<LogCounts>(
+export function countLogRecords(connection: SqlExecutor): Promise<LogCounts> {
+  return selectSingleRow<LogCounts>(
+    connection,
     `SELECT (SELECT count(*) FROM entries) AS entryCount,
        (SELECT count(*) FROM readings) AS readingCount`,
   );
-  if (!counts) {
-    throw new Error('The count query must return one row, received none');
-  }
-  return counts;
 }
 
 export async function hasEntries(connection: SqlExecutor): Promise<boolean> {

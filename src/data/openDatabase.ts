@@ -1,13 +1,16 @@
 import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
+import { selectSingleRow } from './selectSingleRow';
 import type { DatabaseGateway } from '../gateways/database';
 
 /** The database was written by a later release of the app. */
 export class NewerSchemaError extends Error {}
 
 export async function migrateDatabase(database: Database): Promise<void> {
-  const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
-  const storedVersion = row?.user_version ?? 0;
+  const { user_version: storedVersion } = await selectSingleRow<{ user_version: number }>(
+    database,
+    'PRAGMA user_version',
+  );
   if (storedVersion > MIGRATIONS.length) {
     throw new NewerSchemaError(
       `user_version must be at most ${MIGRATIONS.length}, received ${storedVersion}`,

@@ -1,4 +1,5 @@
-import { ENTRY_COLUMNS, type EntryRow, parseEntryRow } from './entryRow';
+import { selectEntries } from './entryRow';
+import { selectSingleRow } from './selectSingleRow';
 import type { DateRange } from '../domain/dateRange';
 import { type LogEntry, SYMPTOM_TAGS, type SymptomTag } from '../domain/entry';
 import type { ReportSummary } from '../domain/report';
@@ -14,26 +15,24 @@ export async function selectReportSummary(
   connection: SqlExecutor,
   { startDate, endDate }: DateRange,
 ): Promise<ReportSummary> {
-  const rows = await connection.selectRows<SummaryRow>(
+  const { entryCount, loggedDayCount, ...symptomDayCounts } = await selectSingleRow<SummaryRow>(
+    connection,
     `SELECT count(*) AS entryCount,
        count(DISTINCT localDate) AS loggedDayCount, ${SYMPTOM_DAY_COLUMNS}
      FROM entries WHERE localDate BETWEEN ? AND ?`,
     [startDate, endDate],
   );
-  // An aggregate query without GROUP BY always returns one row.
-  const [{ entryCount, loggedDayCount, ...symptomDayCounts }] = rows as [SummaryRow];
   return { entryCount, loggedDayCount, symptomDayCounts };
 }
 
 /** Returns the entries whose own local date is in the range, by date and then by time. */
-export async function listEntriesInDateRange(
+export function listEntriesInDateRange(
   connection: SqlExecutor,
   { startDate, endDate }: DateRange,
 ): Promise<LogEntry[]> {
-  const rows = await connection.selectRows<EntryRow>(
-    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE localDate BETWEEN ? AND ?
-     ORDER BY localDate, createdAt, id`,
+  return selectEntries(
+    connection,
+    'WHERE localDate BETWEEN ? AND ? ORDER BY localDate, createdAt, id',
     [startDate, endDate],
   );
-  return rows.map(parseEntryRow);
 }

@@ -1,3 +1,4 @@
+import { selectSingleRow } from './selectSingleRow';
 import type { Settings } from '../domain/settings';
 import type { SqlExecutor, SqlValue } from '../gateways/database';
 
@@ -12,15 +13,13 @@ type SettingsRow = Omit<Settings, BooleanColumn | 'dailyReminderMinutes'> &
   Record<BooleanColumn, 0 | 1> & { dailyReminderMinutes: string };
 
 export async function selectSettings(connection: SqlExecutor): Promise<Settings> {
-  const [row] = await connection.selectRows<SettingsRow>(
+  const row = await selectSingleRow<SettingsRow>(
+    connection,
     `SELECT unit, appearance, lastQuietLineIndex, lastEntrySavedAt, healthEnabled,
        healthEverEnabled, dailyRemindersEnabled, dailyReminderMinutes, followUpEnabled,
        appLockEnabled, deviceBackupChoice
      FROM settings WHERE id = 1`,
   );
-  if (!row) {
-    throw new Error('The settings table has no row with id 1');
-  }
   return {
     ...row,
     healthEnabled: row.healthEnabled === 1,

@@ -8,7 +8,7 @@ import { getElapsedMinutes, MINUTES_PER_HOUR, type TimeWindow } from './time';
 const MIN_VERTICAL_RANGE_HPA = 4;
 const MAX_SOLID_GAP_MINUTES = MINUTES_PER_HOUR;
 
-export interface PlotBounds {
+interface PlotBounds {
   left: number;
   right: number;
   top: number;

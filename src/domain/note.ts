@@ -15,27 +15,3 @@ export function getNoteLength(text: string): number {
 export function getFirstLine(note: string): string {
   return note.split(/[\r\n]/, 1)[0] ?? '';
 }
-
-/** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel marks, and emoji variation selectors. */
-const IGNORED_MARKS = /[\u0300-\u036f\u05b0-\u05bc\u05c1\u05c2\u064b-\u0655\ufe0e-\ufe0f]/g;
-
-/** Lowercase letters that Unicode does not decompose, and the Smart Punctuation of iOS keyboards. */
-// prettier-ignore
-const CHARACTER_REPLACEMENTS: Record<string, string> = {
-  'ß': 'ss', 'æ': 'ae', 'œ': 'oe', 'þ': 'th', 'ø': 'o', 'ł': 'l', 'đ': 'd', 'ð': 'd', 'ħ': 'h',
-  'ı': 'i', 'ς': 'σ',
-  '‘': "'", '’': "'", '‚': "'", 'ʼ': "'", '“': '"', '”': '"', '„': '"', '«': '"', '»': '"',
-  '–': '-', '—': '-',
-};
-
-/**
- * Removes the differences that a search ignores: case, accents, width and typographic punctuation.
- * The final NFC step recomposes kana and Hangul, whose marks distinguish letters. The result is
- * stored as `normalizedNote`, so a change to these rules needs a migration.
- */
-export function normalizeSearchText(text: string): string {
-  const unaccentedText = text.normalize('NFKD').toLowerCase().replace(IGNORED_MARKS, '');
-  return Array.from(unaccentedText, (character) => CHARACTER_REPLACEMENTS[character] ?? character)
-    .join('')
-    .normalize('NFC');
-}

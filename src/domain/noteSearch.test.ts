@@ -1,4 +1,4 @@
-import { getNoteExcerpt, parseSearchTerms } from './noteSearch';
+import { getNoteExcerpt, normalizeSearchText, parseSearchTerms } from './noteSearch';
 
 test.each([
   ['', []],
@@ -27,5 +27,41 @@ describe('getNoteExcerpt', () => {
     const note = '昨日は遅くまで仕事をしていてあまり眠れなかったので、朝から頭痛';
 
     expect(getNoteExcerpt(note, ['頭痛'])).toBe('…朝から頭痛');
+  });
+});
+
+describe('normalizeSearchText', () => {
+  test.each([
+    ['Übelkeit', 'ubelkeit'],
+    ['U\u0308belkeit', 'übelkeit'],
+    ['heiß', 'HEISS'],
+    ['HEIẞ', 'heiss'],
+    ['Søvnig og træt', 'sovnig og traet'],
+    ['Ból GŁOWY', 'bol glowy'],
+    ['mal au cœur', 'mal au coeur'],
+    ['Đau đầu', 'dau dau'],
+    ['baş ağrısı', 'BAS AGRISI'],
+    ['İyi', 'iyi'],
+    ['πόνος', 'ΠΟΝΟΣ'],
+    ['πόνος', 'πονοσ'],
+    ['Тяжёлый', 'тяжелый'],
+    ['صُدَاع', 'صداع'],
+    ['רֹאשׁ', 'ראש'],
+    ['ＭＲＩ　１００％', 'mri 100%'],
+    ['ｽﾞｷｽﾞｷ', 'ズキズキ'],
+    ['couldn’t', "couldn't"],
+    ['“aura” „aura“', '"aura" "aura"'],
+    ['9–11', '9-11'],
+    ['☀\ufe0f', '☀'],
+  ])('treats %s and %s as equal', (left, right) => {
+    expect(normalizeSearchText(left)).toBe(normalizeSearchText(right));
+  });
+
+  test.each([
+    ['が', 'か'],
+    ['통', '토'],
+    ['सिर', 'सर'],
+  ])('keeps the marks that distinguish %s from %s', (text, otherText) => {
+    expect(normalizeSearchText(text)).not.toContain(normalizeSearchText(otherText));
   });
 });

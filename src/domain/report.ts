@@ -3,7 +3,7 @@ import type { SymptomTag } from './entry';
 import { type LocalDate, parseLocalDate } from './time';
 
 /** A longer timeline would be unreadable at the width of a page. */
-export const MAX_REPORT_DAY_COUNT = 366;
+const MAX_REPORT_DAY_COUNT = 366;
 /** Bounds the memory and time that the phone needs to lay out the PDF. */
 export const MAX_REPORT_ENTRY_COUNT = 2000;
 

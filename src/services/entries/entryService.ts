@@ -62,7 +62,7 @@ export function createEntryService(
         await insertEntry(connection, entry);
         await deleteDraft(connection);
         await updateSettingsRow(connection, settingsChanges);
-        await health.recordEntryChange(connection, null, entry);
+        await health.recordEntryChange(connection, { previous: null, current: entry });
       });
       stores.settings.setState(settingsChanges);
       incrementEntriesRevision(stores);
@@ -93,14 +93,15 @@ export function createEntryService(
           };
         }
         await upsertEntries(connection, [entry]);
-        await health.recordEntryChange(connection, previous, entry);
+        await health.recordEntryChange(connection, { previous, current: entry });
       });
       incrementEntriesRevision(stores);
     },
 
     async deleteEntry(id) {
       await database.runTransaction(async (connection) => {
-        await health.recordEntryChange(connection, await getEntry(connection, id), null);
+        const previous = await getEntry(connection, id);
+        await health.recordEntryChange(connection, { previous, current: null });
         await deleteEntryById(connection, id);
       });
       incrementEntriesRevision(stores);

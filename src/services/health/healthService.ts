@@ -4,8 +4,7 @@ import {
   enqueueRemovalOfAllSamples,
   listHealthOperationsOfEntry,
 } from '../../data/healthOperationRepository';
-import type { LogEntry } from '../../domain/entry';
-import { type HealthOperation, planHealthOperations } from '../../domain/health';
+import { type EntryChange, type HealthOperation, planHealthOperations } from '../../domain/health';
 import type { EntryHealthStatus } from '../../domain/healthDescription';
 import type { SqlExecutor } from '../../gateways/database';
 import { runWhileInForeground } from '../foreground';
@@ -15,22 +14,15 @@ import { createHealthAuthorization, type HealthAuthorization } from './healthAut
 import { createHealthWorker, type HealthWorker } from './healthWorker';
 
 /**
- * Keeps Health in step with the log. The `record` methods only store pending operations and never
+ * Synchronizes Health with the log. The `record` methods only store pending operations and never
  * call Health. A sync applies them on entering the foreground and whenever the entries change.
  */
 export interface HealthService extends Startable, Omit<HealthWorker, 'scheduleSync'> {
   authorization: HealthAuthorization;
-  /** Call inside the transaction of a save (`previous` is null), an edit or a delete (`current` is null). */
-  recordEntryChange(
-    connection: SqlExecutor,
-    previous: LogEntry | null,
-    current: LogEntry | null,
-  ): Promise<void>;
+  /** Call inside the transaction of a save, an edit or a delete. */
+  recordEntryChange(connection: SqlExecutor, change: EntryChange): Promise<void>;
   /** Call inside a restore's transaction, once per batch. It schedules removals only. */
-  recordOverwrittenEntries(
-    connection: SqlExecutor,
-    changes: readonly { previous: LogEntry; current: LogEntry }[],
-  ): Promise<void>;
+  recordOverwrittenEntries(connection: SqlExecutor, changes: readonly EntryChange[]): Promise<void>;
   /** Call inside the transaction that deletes every entry, before the deletion. */
   recordLogDeletion(connection: SqlExecutor): Promise<void>;
   loadEntryStatus(entryId: string): Promise<EntryHealthStatus>;
@@ -61,10 +53,10 @@ export function createHealthService(
     waitForSync,
     subscribeToSyncs,
 
-    recordEntryChange(connection, previous, current) {
+    recordEntryChange(connection, change) {
       const { authorizedKinds } = authorization.store.getState();
       const writableKinds = stores.settings.getState().healthEnabled ? authorizedKinds : [];
-      const operations = planHealthOperations({ previous, current }, writableKinds);
+      const operations = planHealthOperations(change, writableKinds);
       return recordOperations(connection, operations);
     },
 
