@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import type { AuthenticationOutcome } from '../../src/gateways/authentication';
-import { moveToBackground, moveToForeground, runAction } from '../actions';
+import { runAction } from '../actions';
 import type { DeviceOptions } from '../createDevice';
 import type { Fakes } from '../fakes/createFakes';
 import { renderApp } from '../renderApp';
+
+export { reopenApp } from '../actions';
 
 /** Launches with the lock on. Each prompt, including that of the launch, stays open. */
 export function renderLockedApp(options: DeviceOptions = {}) {
@@ -26,11 +28,6 @@ export async function renderUnlockedApp(options?: DeviceOptions) {
 
 export function closePrompt(fakes: Fakes, outcome: AuthenticationOutcome) {
   return runAction(() => fakes.authentication.closePrompt(outcome));
-}
-
-export async function reopenApp(fakes: Fakes) {
-  await moveToBackground(fakes);
-  await moveToForeground(fakes);
 }
 
 export function queryLockScreen() {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { AuthenticationMethod } from '../../src/gateways/authentication';
-import { openTab, pressButton, selectMood, setSwitch } from '../actions';
+import { openTab, pressButton, reopenApp, selectMood, setSwitch } from '../actions';
 import { renderApp } from '../renderApp';
-import { closePrompt, queryLockScreen, renderUnlockedApp, reopenApp } from './appLockActions';
+import { closePrompt, queryLockScreen, renderUnlockedApp } from './appLockActions';
 
 const SWITCH_NAME = /^Lock with/;
 

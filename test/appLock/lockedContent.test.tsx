@@ -9,6 +9,7 @@ import {
   openTab,
   pressAlertButton,
   pressButton,
+  reopenApp,
   runAction,
 } from '../actions';
 import { NOW } from '../createDevice';
@@ -21,7 +22,6 @@ import {
   queryNowHeading,
   renderLockedApp,
   renderUnlockedApp,
-  reopenApp,
 } from './appLockActions';
 
 describe('while the app is locked', () => {

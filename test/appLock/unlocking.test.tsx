@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import type { AuthenticationOutcome } from '../../src/gateways/authentication';
-import { moveToBackground, moveToForeground, pressButton, runAction } from '../actions';
+import { moveToBackground, moveToForeground, pressButton, reopenApp, runAction } from '../actions';
 import {
   closePrompt,
   queryLockScreen,
   queryNowHeading,
   renderLockedApp,
   renderUnlockedApp,
-  reopenApp,
 } from './appLockActions';
 import type { Fakes } from '../fakes/createFakes';
 

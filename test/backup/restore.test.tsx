@@ -10,6 +10,7 @@ import {
 import { createBackupText, ENTRY, READING } from './backupFiles';
 import { openTab, pressButton } from '../actions';
 import { getTimeBeforeNow } from '../createDevice';
+import { failStatements } from '../fakes/historyStatements';
 import { createEntry, createReading } from '../fakes/records';
 import { renderApp } from '../renderApp';
 
@@ -137,13 +138,9 @@ describe('when a statement fails after the records are written', () => {
   async function restoreWithFailure() {
     const app = await renderApp({ entries: [createEntry('2027-01-05T08:00Z')] });
     const initialLog = selectStoredLog(app.sqlite);
-    app.fakes.database.onStatement = (sql) => {
-      if (sql.startsWith('UPDATE settings')) {
-        throw new Error('database or disk is full');
-      }
-    };
+    const stopFailing = failStatements(app.fakes, /^UPDATE settings/);
     await restoreFile(app.fakes, createBackupText());
-    return { ...app, initialLog };
+    return { ...app, initialLog, stopFailing };
   }
 
   test('leaves the log as it was', async () => {
@@ -159,8 +156,8 @@ describe('when a statement fails after the records are written', () => {
   });
 
   test('restores on a second attempt', async () => {
-    const { fakes } = await restoreWithFailure();
-    fakes.database.onStatement = () => {};
+    const { stopFailing } = await restoreWithFailure();
+    stopFailing();
 
     await pressButton('Restore');
 
@@ -170,11 +167,7 @@ describe('when a statement fails after the records are written', () => {
 
 test('reports a committed restore as complete when reloading the pressure fails', async () => {
   const { fakes } = await renderApp();
-  fakes.database.onStatement = (sql) => {
-    if (sql.includes('ORDER BY takenAt DESC')) {
-      throw new Error('disk I/O error');
-    }
-  };
+  failStatements(fakes, /ORDER BY takenAt DESC/);
 
   await restoreFile(fakes, createBackupText());
 

@@ -1,9 +1,12 @@
 import { restoreFile } from './backupActions';
 import { createBackupText, ENTRY, READING } from './backupFiles';
+import { NOW } from '../createDevice';
 import { getSampleKinds, renderLinkedApp } from '../health/healthActions';
 import { renderApp } from '../renderApp';
 
-const EDITED_ENTRY = { ...ENTRY, updatedAt: '2026-12-02T08:00:00.000Z', tags: ['fatigue'] };
+function createEditedBackupText(changes) {
+  return createBackupText({ entries: [{ ...ENTRY, ...changes, updatedAt: NOW }] });
+}
 
 test('writes no restored entry to Health', async () => {
   const { fakes, sqlite } = await renderLinkedApp();
@@ -14,18 +17,24 @@ test('writes no restored entry to Health', async () => {
   expect(fakes.health.samples).toEqual([]);
 });
 
-test('removes the outdated sample of an overwritten entry without writing a new one', async () => {
-  const { fakes } = await renderLinkedApp({ entries: [ENTRY], readings: [READING] });
+test.each([
+  [{ tags: ['fatigue'] }, ['mood']],
+  [{ mood: 5 }, ['headache']],
+])(
+  'only removes the outdated sample of an entry overwritten with %j',
+  async (changes, expected) => {
+    const { fakes } = await renderLinkedApp({ entries: [ENTRY], readings: [READING] });
 
-  await restoreFile(fakes, createBackupText({ entries: [EDITED_ENTRY] }));
+    await restoreFile(fakes, createEditedBackupText(changes));
 
-  expect(getSampleKinds(fakes)).toEqual(['mood']);
-});
+    expect(getSampleKinds(fakes)).toEqual(expected);
+  },
+);
 
 test('makes no Health call if the link was never on', async () => {
   const { fakes } = await renderApp({ entries: [ENTRY], readings: [READING] });
 
-  await restoreFile(fakes, createBackupText({ entries: [EDITED_ENTRY] }));
+  await restoreFile(fakes, createEditedBackupText({ tags: ['fatigue'] }));
 
   expect(fakes.health.calls).toEqual([]);
 });

@@ -3,18 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { openTab, pressButton } from '../actions';
 import { NOW } from '../createDevice';
 import { confirmDeleteAll, deleteAllData, openDeleteAll } from './deleteAllActions';
+import { failStatements } from '../fakes/historyStatements';
 import { createEntry, createReading } from '../fakes/records';
 import { changeHealthAccess, getSampleKinds, renderLinkedApp } from '../health/healthActions';
 
 const log = { readings: [createReading(NOW, 998.4)], entries: [createEntry(NOW)] };
-
-function failStatements(fakes, sqlFragment: string) {
-  fakes.database.onStatement = (sql) => {
-    if (sql.includes(sqlFragment)) {
-      throw new Error('disk I/O error');
-    }
-  };
-}
 
 function selectAllTables(sqlite) {
   return ['readings', 'entries', 'healthLinks', 'pendingHealthOperations', 'settings'].map(
@@ -25,7 +18,7 @@ function selectAllTables(sqlite) {
 test('shows an error if the counts cannot be loaded', async () => {
   const { fakes } = await renderLinkedApp(log);
   await openTab('Settings');
-  failStatements(fakes, 'count(*)');
+  failStatements(fakes, /count\(\*\)/);
 
   await pressButton('Delete all data');
 
@@ -34,20 +27,20 @@ test('shows an error if the counts cannot be loaded', async () => {
 
 describe('a failure before the commit', () => {
   test.each([
-    'BEGIN',
-    'FROM healthLinks',
-    'REPLACE INTO pendingHealthOperations',
-    'count(*)',
-    'DELETE FROM entries',
-    'DELETE FROM readings',
-    'DELETE FROM draft',
-    'UPDATE settings',
-    'COMMIT',
-  ])('at "%s" is reported and changes nothing', async (sqlFragment) => {
+    /BEGIN/,
+    /FROM healthLinks/,
+    /REPLACE INTO pendingHealthOperations/,
+    /count\(\*\)/,
+    /DELETE FROM entries/,
+    /DELETE FROM readings/,
+    /DELETE FROM draft/,
+    /UPDATE settings/,
+    /COMMIT/,
+  ])('at %s is reported and changes nothing', async (sqlPattern) => {
     const { fakes, sqlite } = await renderLinkedApp(log);
     const previousTables = selectAllTables(sqlite);
     await openDeleteAll();
-    failStatements(fakes, sqlFragment);
+    failStatements(fakes, sqlPattern);
 
     await confirmDeleteAll();
 
@@ -76,7 +69,7 @@ describe('a failure after the commit is reported beside the deletion', () => {
 
   test('if Now cannot be reloaded', async () => {
     const { fakes } = await renderLinkedApp(log);
-    failStatements(fakes, 'FROM readings WHERE takenAt');
+    failStatements(fakes, /FROM readings WHERE takenAt/);
 
     await deleteAllData();
 

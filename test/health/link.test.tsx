@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { moveToBackground, moveToForeground, openTab, pressButton, saveEntry } from '../actions';
+import { openTab, pressButton, reopenApp, saveEntry } from '../actions';
 import { NOW } from '../createDevice';
 import { createEntry } from '../fakes/records';
 import { renderApp } from '../renderApp';
@@ -50,8 +50,7 @@ test('makes no Health call and no pending row if the link was never on', async (
   const { fakes, sqlite } = await renderApp();
 
   await saveEntry({ mood: 2, tags: ['Headache'] });
-  await moveToBackground(fakes);
-  await moveToForeground(fakes);
+  await reopenApp(fakes);
   await openTab('Settings');
   await deleteNewestEntry(fakes);
 

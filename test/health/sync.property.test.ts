@@ -35,7 +35,7 @@ const commandSequences = fc.array(
   { maxLength: 60, size: 'max' },
 );
 
-test('brings Health in step with the log after any command sequence', async () => {
+test('synchronizes Health with the log after any command sequence', async () => {
   const property = fc.asyncProperty(commandSequences, async (commands) => {
     const simulation = await HealthSimulation.create();
     await simulation.setLink(true);

@@ -17,6 +17,7 @@ import {
   renderLinkedApp,
   setHealthLink,
 } from './healthActions';
+import { failStatements } from '../fakes/historyStatements';
 import { createEntry } from '../fakes/records';
 
 const entries = [createEntry(getTimeBeforeNow({ hours: 1 }), { mood: 2, tags: ['headache'] })];
@@ -200,11 +201,7 @@ describe('a failed removal', () => {
 
 test('leaves no duplicate if the link of a written sample cannot be stored', async () => {
   const { fakes, restartApp } = await renderLinkedApp();
-  fakes.database.onStatement = (sql) => {
-    if (sql.startsWith('INSERT INTO healthLinks')) {
-      throw new Error('database or disk is full');
-    }
-  };
+  failStatements(fakes, /^INSERT INTO healthLinks/);
   await saveEntry({ mood: 2 });
 
   await restartApp();
@@ -215,11 +212,7 @@ test('leaves no duplicate if the link of a written sample cannot be stored', asy
 
 test('shows a banner if the pending operations cannot be read', async () => {
   const { fakes } = await renderLinkedApp();
-  fakes.database.onStatement = (sql) => {
-    if (sql.includes('FROM pendingHealthOperations')) {
-      throw new Error('disk I/O error');
-    }
-  };
+  failStatements(fakes, /FROM pendingHealthOperations/);
 
   await saveEntry({ mood: 2 });
 

@@ -5,6 +5,7 @@ import {
   finishMeasurement,
   moveToBackground,
   moveToForeground,
+  reopenApp,
   runAction,
 } from '../actions';
 import { getTimeBeforeNow, NOW } from '../createDevice';
@@ -118,8 +119,7 @@ describe('the schedule', () => {
 describe('repeated foreground and background changes', () => {
   async function cycleLifecycle(fakes, cycleCount) {
     for (let cycle = 0; cycle < cycleCount; cycle += 1) {
-      await moveToBackground(fakes);
-      await moveToForeground(fakes);
+      await reopenApp(fakes);
     }
     await advanceTime(1000);
   }

@@ -3,32 +3,30 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { generateSampleLog, LOG_SIZES } from '../../dev/sampleLog';
 import { finishMeasurement, getHistoryRows, openTab, runAction, saveEntry } from '../actions';
 import { NOW } from '../createDevice';
+import { recordStatements } from '../history/historyActions';
+import { listQueryPlanSteps } from '../queryPlan';
 import { renderApp } from '../renderApp';
 
-/** Drives the app through each operation and returns its statements with their query plans. */
-async function recordStatements(logSize) {
-  const statements = [];
+/** Drives the app through each operation and returns its statement count and table scans. */
+async function profileOperations(logSize) {
+  let statements;
   const { sqlite } = await renderApp({
     ...generateSampleLog(logSize, NOW),
     settings: { healthEnabled: true, healthEverEnabled: true },
     configureFakes: (fakes) => {
-      fakes.database.onStatement = (sql, parameters) => statements.push({ sql, parameters });
+      statements = recordStatements(fakes);
     },
   });
   const tableNames = sqlite
     .selectRows("SELECT name FROM sqlite_schema WHERE type = 'table'")
     .map((table) => table.name);
 
-  function listTableScans({ sql, parameters }) {
-    const plan = sqlite.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-    return plan
-      .filter(({ detail }) => tableNames.some((name) => detail === `SCAN ${name}`))
-      .map(({ detail }) => `${detail}: ${sql}`);
-  }
-
   function flushStatements() {
     const flushed = statements.splice(0);
-    return { statementCount: flushed.length, tableScans: flushed.flatMap(listTableScans) };
+    const tableScans = listQueryPlanSteps(sqlite, flushed).filter((step) =>
+      tableNames.some((name) => step === `SCAN ${name}`),
+    );
+    return { statementCount: flushed.length, tableScans };
   }
 
   await finishMeasurement();
@@ -47,8 +45,8 @@ let oneYear;
 let tenYears;
 
 beforeAll(async () => {
-  oneYear = await recordStatements(LOG_SIZES.oneYear);
-  tenYears = await recordStatements(LOG_SIZES.tenYears);
+  oneYear = await profileOperations(LOG_SIZES.oneYear);
+  tenYears = await profileOperations(LOG_SIZES.tenYears);
 });
 
 describe.each(['launch', 'save', 'firstHistoryPage', 'nextHistoryPage'])('%s', (operation) => {

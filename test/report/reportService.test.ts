@@ -1,6 +1,8 @@
 import { createServices } from '../../src/services/createServices';
 import { createDevice, NOW } from '../createDevice';
 import { createEntry } from '../fakes/records';
+import { recordStatements } from '../history/historyActions';
+import { listQueryPlanSteps } from '../queryPlan';
 
 const ENTRY = createEntry(NOW);
 
@@ -25,14 +27,11 @@ test.each([
 
 test('scans neither the entries nor the readings', async () => {
   const { fakes, sqlite, shareReport } = await createReportDevice();
-  const onStatement = jest.spyOn(fakes.database, 'onStatement');
+  const statements = recordStatements(fakes);
 
   await shareReport('2027-01-01', '2027-01-09');
 
-  const queryPlans = onStatement.mock.calls
-    .flatMap(([sql, parameters]) => sqlite.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters))
-    .map((step) => step.detail)
-    .join('\n');
+  const queryPlans = listQueryPlanSteps(sqlite, statements).join('\n');
   expect(queryPlans).toContain('entriesByLocalDate');
   expect(queryPlans).not.toMatch(/SCAN (entries|readings)/);
 });
