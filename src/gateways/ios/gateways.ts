@@ -20,6 +20,7 @@ import { iosMailGateway } from './mail';
 import { iosNotificationGateway } from './notifications';
 import { iosPressureSource } from './pressureSource';
 import { iosPrintGateway } from './print';
+import { getSystemUtcOffsetMinutes } from './timeZone';
 import { iosWidgetBridge } from './widget';
 
 export const iosGateways: Gateways = {
@@ -35,7 +36,7 @@ export const iosGateways: Gateways = {
   health: iosHealthGateway,
   lifecycle: iosLifecycleGateway,
   links: iosLinkGateway,
-  locale: iosLocaleGateway,
+  locale: { ...iosLocaleGateway, getUtcOffsetMinutes: getSystemUtcOffsetMinutes },
   mail: iosMailGateway,
   notifications: iosNotificationGateway,
   pressureSource: iosPressureSource,

@@ -1,17 +1,6 @@
-import { requireNativeModule } from 'expo';
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { LocaleGateway } from '../locale';
-
-/**
- * Implemented in modules/system-time-zone. Hermes caches the time zone for the life of the process,
- * so `Date` keeps the previous offset after the phone has moved to another zone.
- */
-interface SystemTimeZoneModule {
-  getUtcOffsetMinutes(epochMs: number): number;
-}
-
-const systemTimeZone = requireNativeModule<SystemTimeZoneModule>('SystemTimeZone');
 
 export const iosLocaleGateway: LocaleGateway = {
   getPreferences() {
@@ -25,5 +14,6 @@ export const iosLocaleGateway: LocaleGateway = {
 
   getRegionCode: () => getLocales()[0].regionCode,
 
-  getUtcOffsetMinutes: (timestamp) => systemTimeZone.getUtcOffsetMinutes(Date.parse(timestamp)),
+  // eslint-disable-next-line no-restricted-properties -- iosGateways replaces this member.
+  getUtcOffsetMinutes: (timestamp) => -new Date(timestamp).getTimezoneOffset(),
 };
