@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { CurrentReading } from './CurrentReading';
@@ -18,17 +19,22 @@ import { SectionLabel } from '../common/SectionLabel';
 
 /** Every state fits this height at the default text size, so the form below never shifts. */
 const CARD_MIN_HEIGHT = 210;
+/** From this window height, Now has room for a taller chart. */
+const TALL_WINDOW_HEIGHT = 920;
+const TALL_WINDOW_EXTRA_HEIGHT = 56;
 
 export function PressureCard(): ReactElement {
   const { sensorStatus, overview } = useStore(useServices().stores.pressure);
   const unit = useSetting('unit');
   const { fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useSafeAreaFrame();
+  const extraHeight = windowHeight >= TALL_WINDOW_HEIGHT ? TALL_WINDOW_EXTRA_HEIGHT : 0;
   const [isInfoVisible, setIsInfoVisible] = useState(false);
   const isMeasuring = sensorStatus === 'measuring';
   const fault = isMeasuring || sensorStatus === 'idle' ? null : sensorStatus;
 
   return (
-    <Card isTinted style={styles.card}>
+    <Card isTinted style={[styles.card, { minHeight: CARD_MIN_HEIGHT + extraHeight }]}>
       <View style={styles.summary}>
         <View style={styles.text}>
           <View style={styles.labelRow}>
@@ -54,14 +60,20 @@ export function PressureCard(): ReactElement {
           </View>
         )}
       </View>
-      {!fault && <RecentMovement overview={overview} isMeasuring={isMeasuring} />}
+      {!fault && (
+        <RecentMovement
+          overview={overview}
+          isMeasuring={isMeasuring}
+          extraChartHeight={extraHeight}
+        />
+      )}
       <PressureInfoSheet isVisible={isInfoVisible} onClose={() => setIsInfoVisible(false)} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'center', minHeight: CARD_MIN_HEIGHT },
+  card: { justifyContent: 'center' },
   summary: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
   text: { flex: 1 },
   labelRow: { alignItems: 'center', flexDirection: 'row', zIndex: 1 },

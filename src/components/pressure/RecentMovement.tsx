@@ -30,10 +30,15 @@ function formatTrendHint(reading: PressurePoint | undefined, context: TimeContex
 interface RecentMovementProps {
   overview: PressureOverview;
   isMeasuring: boolean;
+  extraChartHeight: number;
 }
 
 /** The 48-hour chart and the latest change or, with nothing to compare, how to get a trend. */
-export function RecentMovement({ overview, isMeasuring }: RecentMovementProps): ReactElement {
+export function RecentMovement({
+  overview,
+  isMeasuring,
+  extraChartHeight,
+}: RecentMovementProps): ReactElement {
   const unit = useSetting('unit');
   const timeContext = useTimeContext();
   const { width, onLayout } = useMeasuredWidth();
@@ -46,7 +51,7 @@ export function RecentMovement({ overview, isMeasuring }: RecentMovementProps): 
       {change === null || readings.length === 0 ? (
         <View style={styles.hint}>
           <Divider />
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" style={styles.hintText}>
             {formatTrendHint(isMeasuring ? undefined : latest?.reading, timeContext)}
           </AppText>
         </View>
@@ -57,7 +62,7 @@ export function RecentMovement({ overview, isMeasuring }: RecentMovementProps): 
               readings={readings}
               window={window}
               width={width}
-              height={CHART_HEIGHT}
+              height={CHART_HEIGHT + extraChartHeight}
               hasDots
             />
           </View>
@@ -82,7 +87,8 @@ export function RecentMovement({ overview, isMeasuring }: RecentMovementProps): 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  hint: { flexGrow: 1, gap: SPACE.xs, justifyContent: 'space-around' },
+  hint: { flexGrow: 1, gap: SPACE.sm, paddingTop: SPACE.sm },
+  hintText: { marginVertical: 'auto' },
   captions: {
     columnGap: SPACE.md,
     flexDirection: 'row',
