@@ -49,3 +49,9 @@ export function pressButton(page: Page, name: string | RegExp) {
 export function getHistoryRows(page: Page) {
   return page.getByRole('button', { name: /^Entry of/ });
 }
+
+export function failDatabaseWrites(page: Page) {
+  return page.evaluate(() => {
+    globalThis.stillairFakes.database.shouldFailWrites = true;
+  });
+}

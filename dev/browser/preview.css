@@ -77,7 +77,7 @@ body :is(input, textarea) {
 
 [aria-modal='true'] > div {
   background: rgb(0 0 0 / 50%) !important;
-  padding-top: 7vh;
+  padding-top: 59px;
 }
 
 [aria-modal='true'] > div > div {

@@ -1,13 +1,14 @@
 import { range } from 'd3-array';
 
-import { createDefaultLog, type Scenario, type ScenarioMap } from './scenario';
+import {
+  createDefaultLog,
+  createFailureScenario,
+  createLoadingScenario,
+  type ScenarioMap,
+} from './scenario';
 import type { LogEntry, Rating } from '../../src/domain/entry';
 import { addMinutes, type Timestamp } from '../../src/domain/time';
-import {
-  failStatements,
-  HISTORY_STATEMENTS,
-  suspendQueries,
-} from '../../test/fakes/historyStatements';
+import { HISTORY_STATEMENTS } from '../../test/fakes/historyStatements';
 import { createEntry } from '../../test/fakes/records';
 import type { SampleLog } from '../sampleLog';
 
@@ -37,20 +38,14 @@ function createBusyDayLog(now: Timestamp): SampleLog {
   };
 }
 
-/** The statements that match `pattern` fail. */
-function createFailureScenario(pattern: RegExp): Scenario {
-  return { configureFakes: (fakes) => failStatements(fakes, pattern) };
-}
-
-/** The queries that match `pattern` never finish. */
-function createLoadingScenario(pattern: RegExp): Scenario {
-  return { configureFakes: (fakes) => suspendQueries(fakes, pattern) };
-}
+const ENTRY_DETAIL_STATEMENT = /FROM entries WHERE id = \?/;
 
 export const historyScenarios: ScenarioMap = {
   'history-loading': createLoadingScenario(HISTORY_STATEMENTS.page),
   'history-failure': createFailureScenario(HISTORY_STATEMENTS.page),
   'history-next-page-failure': createFailureScenario(HISTORY_STATEMENTS.nextPage),
+  'entry-loading': createLoadingScenario(ENTRY_DETAIL_STATEMENT),
+  'entry-failure': createFailureScenario(ENTRY_DETAIL_STATEMENT),
   'calendar-busy-days': { createData: createBusyDayLog },
   'calendar-loading': createLoadingScenario(HISTORY_STATEMENTS.month),
   'calendar-failure': createFailureScenario(HISTORY_STATEMENTS.month),

@@ -1,5 +1,7 @@
 import { generateSampleLog } from '../sampleLog';
-import type { ScenarioMap } from './scenario';
+import { createFailureScenario, createLoadingScenario, type ScenarioMap } from './scenario';
+
+const SUMMARY_STATEMENT = /AS loggedDayCount/;
 
 export const reportScenarios: ScenarioMap = {
   'report-too-many-entries': {
@@ -11,18 +13,6 @@ export const reportScenarios: ScenarioMap = {
       print.rendering = new Promise(() => undefined);
     },
   },
-  'report-disk-full': {
-    configureFakes: ({ files }) => {
-      files.isDiskFull = true;
-    },
-  },
-  'report-query-failure': {
-    configureFakes: ({ database }) => {
-      database.onStatement = (sql) => {
-        if (sql.includes('loggedDayCount')) {
-          throw new Error('disk I/O error');
-        }
-      };
-    },
-  },
+  'report-loading': createLoadingScenario(SUMMARY_STATEMENT),
+  'report-query-failure': createFailureScenario(SUMMARY_STATEMENT),
 };

@@ -1,6 +1,7 @@
 import type { Database } from '../../src/data/database';
 import type { Timestamp } from '../../src/domain/time';
 import type { Fakes } from '../../test/fakes/createFakes';
+import { failStatements, suspendQueries } from '../../test/fakes/historyStatements';
 import { generateSampleLog, LOG_SIZES, type SampleLog } from '../sampleLog';
 import type { SeedData } from '../seedDatabase';
 
@@ -18,4 +19,14 @@ export type ScenarioMap = Record<string, Scenario>;
 
 export function createDefaultLog(now: Timestamp): SampleLog {
   return generateSampleLog(LOG_SIZES.threeMonths, now);
+}
+
+/** The statements that match `pattern` fail. */
+export function createFailureScenario(pattern: RegExp): Scenario {
+  return { configureFakes: (fakes) => failStatements(fakes, pattern) };
+}
+
+/** The queries that match `pattern` never finish. */
+export function createLoadingScenario(pattern: RegExp): Scenario {
+  return { configureFakes: (fakes) => suspendQueries(fakes, pattern) };
 }

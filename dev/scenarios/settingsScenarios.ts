@@ -1,6 +1,7 @@
-import type { ScenarioMap } from './scenario';
+import { createFailureScenario, type ScenarioMap } from './scenario';
 
 export const settingsScenarios: ScenarioMap = {
+  'delete-all-count-failure': createFailureScenario(/AS readingCount/),
   'no-mail-account': {
     configureFakes: ({ mail }) => {
       mail.hasAccount = false;

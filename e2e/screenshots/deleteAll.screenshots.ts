@@ -1,5 +1,6 @@
 import { deleteAllData, enterConfirmation } from '../deleteAllActions';
 import { captureScreen } from './captureScreen';
+import { openTab, pressButton } from '../fixtures';
 
 function captureDeletion(name: string, scenario: string, expectedText: string) {
   captureScreen(name, scenario, async (page) => {
@@ -17,3 +18,9 @@ captureDeletion('delete-all-done', 'health-on', 'Your log was deleted');
 captureDeletion('delete-all-health-failure', 'health-delete-failure', 'Your log was deleted');
 captureDeletion('delete-all-health-denied', 'health-revoked', 'Your log was deleted');
 captureDeletion('delete-all-failure', 'write-failure', "Couldn't delete your data");
+
+captureScreen('delete-all-count-failure', 'delete-all-count-failure', async (page) => {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Delete all data');
+  await page.getByText("Couldn't count your data").waitFor();
+});

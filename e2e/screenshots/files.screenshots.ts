@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { downloadFile, openBackupScreen, pickFile } from '../fileActions';
-import { openTab, pressButton } from '../fixtures';
+import { failDatabaseWrites, openTab, pressButton } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
 async function showCsvNotice(page: Page) {
@@ -66,9 +66,7 @@ captureScreen('restore-progress', 'ten-years', async (page) => {
 
 captureScreen('restore-failure', 'one-year', async (page) => {
   await openRestorePreview(page);
-  await page.evaluate(() => {
-    globalThis.stillairFakes.database.shouldFailWrites = true;
-  });
+  await failDatabaseWrites(page);
   await pressButton(page, 'Restore');
   await page.getByText(/^Couldn't restore/).waitFor();
 });

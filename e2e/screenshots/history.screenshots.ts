@@ -62,6 +62,18 @@ captureScreen('history-no-results', 'sample-log', async (page) => {
   await page.getByText('No matching entries').waitFor();
 });
 
+captureScreen('history-symptom-search', 'row-states', async (page) => {
+  await openList(page);
+  await getSearchField(page).fill('headache');
+  await page.getByText('Filter by Headache').waitFor();
+});
+
+captureScreen('history-filter-sheet-no-matches', 'row-states', async (page) => {
+  await openList(page);
+  await selectFilters(page, ['Mood 5, Very good', 'Headache']);
+  await page.getByText('No matches').waitFor();
+});
+
 captureScreen('history-filter-sheet', 'sample-log', async (page) => {
   await openList(page);
   await selectFilters(page, []);

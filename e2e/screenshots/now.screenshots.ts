@@ -18,6 +18,7 @@ for (const scenario of [
   'motion-denied',
   'no-response',
   'out-of-range',
+  'write-failure',
 ]) {
   captureScreen(`now-${scenario}`, scenario, finishMeasurement);
 }

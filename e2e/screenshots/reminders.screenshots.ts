@@ -24,3 +24,8 @@ captureScreen('reminders-duplicate-time', 'fresh-install', async (page) => {
   await pressButton(page, 'Use times 3 hours apart');
   await page.getByLabel('Reminder 4', { exact: true }).fill('15:00');
 });
+
+captureScreen('reminders-bottom', 'reminders-on', async (page) => {
+  await openReminders(page);
+  await page.getByText('A reminder never shows').scrollIntoViewIfNeeded();
+});

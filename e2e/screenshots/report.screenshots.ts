@@ -24,9 +24,10 @@ function createReport(page: Page) {
 
 captureReport('report', 'sample-log', 'Logged on');
 captureReport('report-empty', 'fresh-install', 'No entries in this period');
-captureReport('report-query-failure', 'report-query-failure', "Couldn't read");
+captureReport('report-query-failure', 'report-query-failure', "Couldn't load");
+captureReport('report-loading', 'report-loading', 'Counting entries');
 captureReport('report-in-progress', 'report-in-progress', '67%', createReport);
-captureReport('report-disk-full', 'report-disk-full', "Couldn't create", createReport);
+captureReport('report-disk-full', 'disk-full', "Couldn't create", createReport);
 
 captureReport('report-chosen-range', 'one-year', 'of 365 days', (page) =>
   page.getByLabel('Start date').fill('2026-01-10'),
