@@ -13,6 +13,14 @@ export function createSettingsService({
   gateways,
   stores,
 }: ServiceContext): SettingsService {
+  function applyAppearance(): void {
+    try {
+      gateways.appearance.applyPreference(stores.settings.getState().appearance);
+    } catch {
+      showBanner(stores, "Couldn't change the appearance. Reopen Stillair to try again.");
+    }
+  }
+
   return {
     async changeSettings(changes) {
       try {
@@ -26,10 +34,10 @@ export function createSettingsService({
     },
 
     start() {
-      gateways.appearance.applyPreference(stores.settings.getState().appearance);
+      applyAppearance();
       return stores.settings.subscribe(({ appearance }, previous) => {
         if (appearance !== previous.appearance) {
-          gateways.appearance.applyPreference(appearance);
+          applyAppearance();
         }
       });
     },

@@ -12,7 +12,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title,
-  description = 'Nothing in your log was changed.',
+  description = 'If this keeps happening, close Stillair and open it again.',
   onRetry,
 }: ErrorStateProps): ReactElement {
   useAnnouncement(title);

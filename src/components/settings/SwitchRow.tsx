@@ -20,7 +20,8 @@ export function SwitchRow({
   return (
     <SettingsRow {...content}>
       <Switch
-        aria-label={content.label}
+        // Switch passes aria-label on unconverted, and the native view ignores it.
+        accessibilityLabel={content.label}
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -9,5 +9,6 @@ const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
 };
 
 export const iosHapticsGateway: HapticsGateway = {
-  playEffect: (effect) => void EFFECT_PLAYERS[effect](),
+  // No caller awaits an effect, so its rejection would be unhandled.
+  playEffect: (effect) => void EFFECT_PLAYERS[effect]().catch(() => undefined),
 };

@@ -40,7 +40,13 @@ export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>): R
     case 'running':
       return <DeleteAllProgress fraction={state.fraction} />;
     case 'failed':
-      return <ErrorState title="Couldn't delete your data" onRetry={startDeletion} />;
+      return (
+        <ErrorState
+          title="Couldn't delete your data"
+          description="Nothing in your log was changed."
+          onRetry={startDeletion}
+        />
+      );
     case 'succeeded':
       return <DeleteAllResult failures={state.result} onDone={() => navigation.goBack()} />;
   }
