@@ -9,12 +9,12 @@ import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { BrowserWindowOverlay } from './browser/BrowserWindowOverlay';
 import { PhoneFrame } from './browser/PhoneFrame';
 import { browserAlertGateway } from './browser/browserAlertGateway';
+import { browserLocaleGateway } from './browser/browserLocaleGateway';
 import { connectFakesToBrowser } from './browser/connectFakesToBrowser';
 import { createDevFakes } from './createDevFakes';
 import { SidePanel } from './panel/SidePanel';
 import { selectScenario } from './scenarios/selectScenario';
 import type { Gateways } from '../src/gateways/gateways';
-import { iosLocaleGateway } from '../src/gateways/ios/locale';
 
 const fakes = createDevFakes(selectScenario());
 connectFakesToBrowser(fakes);
@@ -24,7 +24,7 @@ Object.assign(globalThis, { stillairFakes: fakes });
 const gateways: Gateways = {
   ...fakes,
   alerts: browserAlertGateway,
-  locale: iosLocaleGateway,
+  locale: browserLocaleGateway,
   NativeDatePicker: BrowserDatePicker,
   WindowOverlay: BrowserWindowOverlay,
 };

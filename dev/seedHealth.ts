@@ -1,5 +1,5 @@
 import { splitIntoBatches } from '../src/data/batches';
-import { ENTRY_COLUMNS, type EntryRow, parseEntryRow } from '../src/data/entryRow';
+import { selectEntries } from '../src/data/entryRow';
 import { insertHealthLinks } from '../src/data/healthLinkRepository';
 import { updateSettingsRow } from '../src/data/settingsRepository';
 import { HEALTH_KINDS, toHealthSample } from '../src/domain/health';
@@ -8,10 +8,10 @@ import type { Fakes } from '../test/fakes/createFakes';
 
 /** Turns the link on and fills the fake Health, as if every stored entry had been saved with it on. */
 export async function seedHealth(connection: SqlExecutor, fakes: Fakes): Promise<void> {
-  const rows = await connection.selectRows<EntryRow>(`SELECT ${ENTRY_COLUMNS} FROM entries`);
-  const samples = rows
-    .map(parseEntryRow)
-    .flatMap((entry) => HEALTH_KINDS.flatMap((kind) => toHealthSample(entry, kind) ?? []));
+  const entries = await selectEntries(connection, 'ORDER BY createdAt', []);
+  const samples = entries.flatMap((entry) =>
+    HEALTH_KINDS.flatMap((kind) => toHealthSample(entry, kind) ?? []),
+  );
   const links = samples.map(({ entryId, kind, createdAt }) => ({
     entryId,
     kind,

@@ -3,8 +3,8 @@ import type { Scenario } from './scenario';
 import type { LogEntry } from '../../src/domain/entry';
 import type { PressureReading } from '../../src/domain/reading';
 import { toTimestamp } from '../../src/domain/time';
-import { iosLocaleGateway } from '../../src/gateways/ios/locale';
 import { createEntry } from '../../test/fakes/records';
+import { browserLocaleGateway } from '../browser/browserLocaleGateway';
 
 /** What a browser test assigns to `globalThis.stillairScenario`. Times are in any ISO 8601 form. */
 export interface InjectedScenario {
@@ -25,7 +25,7 @@ export function toScenario({
       entries: entries.map(({ createdAt, updatedAt = createdAt, ...fields }) =>
         createEntry(createdAt, {
           updatedAt: toTimestamp(updatedAt),
-          utcOffsetMinutes: iosLocaleGateway.getUtcOffsetMinutes(createdAt),
+          utcOffsetMinutes: browserLocaleGateway.getUtcOffsetMinutes(createdAt),
           ...fields,
         }),
       ),

@@ -1,8 +1,8 @@
 import { type LogEntry, SYMPTOM_TAGS } from '../../src/domain/entry';
 import type { PressureReading } from '../../src/domain/reading';
 import { addMinutes, type Timestamp } from '../../src/domain/time';
-import { iosLocaleGateway } from '../../src/gateways/ios/locale';
 import { createEntry, createReading } from '../../test/fakes/records';
+import { browserLocaleGateway } from '../browser/browserLocaleGateway';
 import type { SampleLog } from '../sampleLog';
 
 /** Pairs of minutes before now and hPa. */
@@ -28,7 +28,7 @@ export function createRowStateLog(now: Timestamp): SampleLog {
 
   function createEarlierEntry(ageMinutes: number, overrides: Partial<LogEntry>): LogEntry {
     const createdAt = addMinutes(now, -ageMinutes);
-    const utcOffsetMinutes = iosLocaleGateway.getUtcOffsetMinutes(createdAt);
+    const utcOffsetMinutes = browserLocaleGateway.getUtcOffsetMinutes(createdAt);
     return createEntry(createdAt, {
       reading: readings.get(ageMinutes),
       utcOffsetMinutes,

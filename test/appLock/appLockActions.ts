@@ -6,8 +6,6 @@ import type { DeviceOptions } from '../createDevice';
 import type { Fakes } from '../fakes/createFakes';
 import { renderApp } from '../renderApp';
 
-export { reopenApp } from '../actions';
-
 /** Launches with the lock on. Each prompt, including that of the launch, stays open. */
 export function renderLockedApp(options: DeviceOptions = {}) {
   return renderApp({

@@ -4,6 +4,7 @@ import { Path } from 'react-native-svg';
 
 import { PressureLine } from '../../src/components/charts/PressureLine';
 import {
+  doubleTapButton,
   getHistoryRows,
   openEntryDetail,
   pressAlertButton,
@@ -119,6 +120,15 @@ describe('Delete', () => {
 
     expect(screen.getByText('No entries yet. Log from the Now tab.')).toBeOnTheScreen();
     expect(getHistoryRows()).toEqual([]);
+  });
+
+  test('asks once for a double tap', async () => {
+    const { fakes } = await renderDetail({});
+    const requestConfirmation = jest.spyOn(fakes.alerts, 'requestConfirmation');
+
+    await doubleTapButton('Delete entry');
+
+    expect(requestConfirmation).toHaveBeenCalledTimes(1);
   });
 
   test('keeps the entry on Cancel', async () => {

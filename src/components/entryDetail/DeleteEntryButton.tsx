@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useGateways } from '../../contexts/GatewaysContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useTask } from '../../hooks/useTask';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 
@@ -12,29 +13,24 @@ interface DeleteEntryButtonProps {
 export function DeleteEntryButton({ entryId }: DeleteEntryButtonProps): ReactElement {
   const { alerts, haptics } = useGateways();
   const { entries } = useServices();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { state, runTask } = useTask();
 
   async function confirmAndDeleteEntry(): Promise<void> {
-    setHasFailed(false);
-    try {
-      haptics.playEffect('warning');
-      const isConfirmed = await alerts.requestConfirmation({
-        title: 'Delete this entry?',
-        message: "This can't be undone.",
-        confirmLabel: 'Delete',
-        cancelLabel: 'Cancel',
-      });
-      if (isConfirmed) {
-        await entries.deleteEntry(entryId);
-      }
-    } catch {
-      setHasFailed(true);
+    haptics.playEffect('warning');
+    const isConfirmed = await alerts.requestConfirmation({
+      title: 'Delete this entry?',
+      message: "This can't be undone.",
+      confirmLabel: 'Delete',
+      cancelLabel: 'Cancel',
+    });
+    if (isConfirmed) {
+      await entries.deleteEntry(entryId);
     }
   }
 
   return (
     <>
-      {hasFailed && (
+      {state.status === 'failed' && (
         <Notice
           tone="error"
           message="Couldn't delete. The entry is still here, so you can try again."
@@ -44,7 +40,7 @@ export function DeleteEntryButton({ entryId }: DeleteEntryButtonProps): ReactEle
         variant="destructive"
         icon="trash-outline"
         label="Delete entry"
-        onPress={() => void confirmAndDeleteEntry()}
+        onPress={() => runTask(confirmAndDeleteEntry)}
       />
     </>
   );

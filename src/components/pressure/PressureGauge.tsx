@@ -7,7 +7,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { ComparedReading } from '../../domain/trend';
 import { convertFromHPa, type PressureUnit, UNIT_DEFINITIONS } from '../../domain/units';
 
-export const GAUGE_SIZE = 104;
+const GAUGE_SIZE = 104;
 const CENTER_STEP_HPA = 10;
 
 function formatScaleLabel(hPa: number, unit: PressureUnit): string {

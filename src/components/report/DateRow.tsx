@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useGateways } from '../../contexts/GatewaysContext';
 import { getDayEnd, getDayStart } from '../../domain/dateRange';
-import { addMinutes, type LocalDate, MINUTES_PER_HOUR, toLocalDate } from '../../domain/time';
+import { addMinutes, type LocalDate, MINUTES_PER_HOUR } from '../../domain/time';
+import { getLocalDate } from '../../domain/timeContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { ValueRow } from '../common/ValueRow';
 
@@ -25,7 +26,7 @@ export function DateRow({ label, date, onChange }: DateRowProps): ReactElement {
         mode="date"
         value={addMinutes(getDayStart(date, context), NOON_MINUTES)}
         maximum={getDayEnd(context.today, context)}
-        onChange={(value) => onChange(toLocalDate(value, context.getUtcOffsetMinutes(value)))}
+        onChange={(value) => onChange(getLocalDate(value, context))}
       />
     </ValueRow>
   );

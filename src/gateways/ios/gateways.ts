@@ -15,7 +15,7 @@ import { iosHapticsGateway } from './haptics';
 import { iosHealthGateway } from './health';
 import { iosLifecycleGateway } from './lifecycle';
 import { iosLinkGateway } from './links';
-import { iosLocaleGateway } from './locale';
+import { createLocaleGateway } from './locale';
 import { iosMailGateway } from './mail';
 import { iosNotificationGateway } from './notifications';
 import { iosPressureSource } from './pressureSource';
@@ -36,7 +36,7 @@ export const iosGateways: Gateways = {
   health: iosHealthGateway,
   lifecycle: iosLifecycleGateway,
   links: iosLinkGateway,
-  locale: { ...iosLocaleGateway, getUtcOffsetMinutes: getSystemUtcOffsetMinutes },
+  locale: createLocaleGateway(getSystemUtcOffsetMinutes),
   mail: iosMailGateway,
   notifications: iosNotificationGateway,
   pressureSource: iosPressureSource,

@@ -1,8 +1,10 @@
 import { getCalendars } from 'expo-localization';
 
-import { iosLocaleGateway } from './locale';
+import { createLocaleGateway } from './locale';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+
+const locale = createLocaleGateway(() => 0);
 
 test.each([
   [1, 0],
@@ -11,11 +13,11 @@ test.each([
 ])('maps the one-based first weekday %d to %d', (firstWeekday, expected) => {
   getCalendars.mockReturnValue([{ firstWeekday }]);
 
-  expect(iosLocaleGateway.getPreferences().firstWeekday).toBe(expected);
+  expect(locale.getPreferences().firstWeekday).toBe(expected);
 });
 
 test('reads the 24-hour setting from the calendar', () => {
   getCalendars.mockReturnValue([{ uses24hourClock: true }]);
 
-  expect(iosLocaleGateway.getPreferences().uses24HourClock).toBe(true);
+  expect(locale.getPreferences().uses24HourClock).toBe(true);
 });
