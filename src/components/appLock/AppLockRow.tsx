@@ -3,16 +3,13 @@ import { useStore } from 'zustand';
 
 import { METHOD_LABELS } from './methodLabels';
 import { useServices } from '../../contexts/ServicesContext';
-import { useOptimisticSwitch } from '../../hooks/useOptimisticSwitch';
 import { useSetting } from '../../hooks/useSetting';
 import { SwitchRow } from '../settings/SwitchRow';
 
 export function AppLockRow(): ReactElement {
   const { appLock } = useServices();
   const method = useStore(appLock.store, (state) => state.method);
-  const switchProps = useOptimisticSwitch(useSetting('appLockEnabled'), (isOn) =>
-    appLock.setAppLockEnabled(isOn),
-  );
+  const isEnabled = useSetting('appLockEnabled');
   const hasPasscode = method !== 'none';
   return (
     <SwitchRow
@@ -20,7 +17,8 @@ export function AppLockRow(): ReactElement {
       label={`Lock with ${METHOD_LABELS[method].name}`}
       description={hasPasscode ? undefined : 'First set an iPhone passcode in the Settings app.'}
       isDisabled={!hasPasscode}
-      {...switchProps}
+      isOn={isEnabled}
+      onChange={(isOn) => appLock.setAppLockEnabled(isOn)}
     />
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { useOptimisticSwitch } from '../../hooks/useOptimisticSwitch';
 import { useSetting } from '../../hooks/useSetting';
 import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
@@ -20,9 +19,6 @@ export function DeviceBackupSection(): ReactElement {
   const { deviceBackup } = useServices();
   const isIncluded = useSetting('deviceBackupChoice') === 'included';
   const isOutOfSync = useStore(deviceBackup.store, (state) => state.isOutOfSync);
-  const switchProps = useOptimisticSwitch(isIncluded, (isOn) =>
-    deviceBackup.changeChoice(isOn ? 'included' : 'excluded'),
-  );
 
   if (isOutOfSync) {
     return (
@@ -46,7 +42,12 @@ export function DeviceBackupSection(): ReactElement {
   }
   return (
     <SettingsSection title={TITLE} footnote={isIncluded ? INCLUDED_FOOTNOTE : EXCLUDED_FOOTNOTE}>
-      <SwitchRow icon="cloud-outline" label="Include in iPhone backups" {...switchProps} />
+      <SwitchRow
+        icon="cloud-outline"
+        label="Include in iPhone backups"
+        isOn={isIncluded}
+        onChange={(isOn) => deviceBackup.changeChoice(isOn ? 'included' : 'excluded')}
+      />
     </SettingsSection>
   );
 }

@@ -19,11 +19,11 @@ export function HealthLinkRow(): ReactElement {
   const isDenied = authorizedKinds.length === 0;
   const isOn = useSetting('healthEnabled') && !isDenied;
 
-  function handleChange(shouldEnable: boolean): void {
+  async function handleChange(shouldEnable: boolean): Promise<void> {
     if (shouldEnable) {
       runTask(() => health.authorization.enableLink());
     } else {
-      void settings.changeSettings({ healthEnabled: false });
+      await settings.changeSettings({ healthEnabled: false });
     }
   }
 

@@ -7,7 +7,6 @@ import {
   type MinuteOfDay,
   suggestReminderTime,
 } from '../../domain/reminderTimes';
-import { useOptimisticSwitch } from '../../hooks/useOptimisticSwitch';
 import { useSetting } from '../../hooks/useSetting';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
@@ -19,7 +18,6 @@ import { SwitchRow } from '../settings/SwitchRow';
 export function DailyReminderSection(): ReactElement {
   const { reminders } = useServices();
   const isEnabled = useSetting('dailyRemindersEnabled');
-  const switchProps = useOptimisticSwitch(isEnabled, (isOn) => reminders.setDailyEnabled(isOn));
   const storedTimes = useSetting('dailyReminderMinutes');
   // The stored times are sorted and distinct. The rows keep their order and count instead, so that
   // a row neither moves nor unmounts when its open wheel passes the time of another row.
@@ -57,7 +55,8 @@ export function DailyReminderSection(): ReactElement {
           icon="notifications-outline"
           label="Daily reminders"
           description={`Up to ${MAX_DAILY_REMINDER_COUNT} times a day`}
-          {...switchProps}
+          isOn={isEnabled}
+          onChange={(isOn) => reminders.setDailyEnabled(isOn)}
         />
         {isEnabled &&
           rowTimes.map((time, index) => (

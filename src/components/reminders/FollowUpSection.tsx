@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { FOLLOW_UP_EXCLUSION_MINUTES } from '../../domain/reminderSchedule';
 import { formatHourOfDay, NIGHT_END, NIGHT_START } from '../../domain/reminderTimes';
-import { useOptimisticSwitch } from '../../hooks/useOptimisticSwitch';
 import { useSetting } from '../../hooks/useSetting';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { SettingsSection } from '../settings/SettingsSection';
@@ -11,9 +10,7 @@ import { SwitchRow } from '../settings/SwitchRow';
 
 export function FollowUpSection(): ReactElement {
   const { reminders } = useServices();
-  const switchProps = useOptimisticSwitch(useSetting('followUpEnabled'), (isOn) =>
-    reminders.setFollowUpEnabled(isOn),
-  );
+  const isEnabled = useSetting('followUpEnabled');
   const timeContext = useTimeContext();
   const nightStart = formatHourOfDay(NIGHT_START, timeContext);
   const nightEnd = formatHourOfDay(NIGHT_END, timeContext);
@@ -26,7 +23,8 @@ export function FollowUpSection(): ReactElement {
         icon="timer-outline"
         label="Follow-up"
         description="3 hours after you last save"
-        {...switchProps}
+        isOn={isEnabled}
+        onChange={(isOn) => reminders.setFollowUpEnabled(isOn)}
       />
     </SettingsSection>
   );

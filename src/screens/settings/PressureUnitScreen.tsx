@@ -12,6 +12,7 @@ import { SPACE } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { PRESSURE_UNITS, UNIT_DEFINITIONS } from '../../domain/units';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { useSetting } from '../../hooks/useSetting';
 
 const STANDARD_ATMOSPHERE_HPA = 1013.25;
@@ -19,7 +20,9 @@ const STANDARD_ATMOSPHERE_HPA = 1013.25;
 export function PressureUnitScreen(): ReactElement {
   const { colors } = useTheme();
   const { settings, stores } = useServices();
-  const selectedUnit = useSetting('unit');
+  const [selectedUnit, selectUnit] = useOptimisticValue(useSetting('unit'), (unit) =>
+    settings.changeSettings({ unit }),
+  );
   const latestHPa = useStore(stores.pressure, (state) => state.overview.latest?.reading.hPa);
 
   return (
@@ -36,7 +39,7 @@ export function PressureUnitScreen(): ReactElement {
           <Picker
             accessibilityLabel="Pressure unit"
             selectedValue={selectedUnit}
-            onValueChange={(unit) => void settings.changeSettings({ unit })}
+            onValueChange={selectUnit}
             itemStyle={{ color: colors.text }}
           >
             {PRESSURE_UNITS.map((unit) => (
