@@ -32,6 +32,8 @@ export function NoteField({ value, onFocus, onChange }: NoteFieldProps): ReactEl
         icon="create-outline"
         placeholder="Add a note (optional)"
         multiline
+        // iOS measures the previous text when value is cleared, and would keep the field's height.
+        numberOfLines={value === '' ? 1 : undefined}
         value={value}
         isInvalid={isTooLong}
         onFocus={onFocus}

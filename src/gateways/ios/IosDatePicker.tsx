@@ -1,6 +1,8 @@
 import SystemDatePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 
+import { PALETTES } from '../../constants/colors';
 import { toTimestamp } from '../../domain/time';
 import { formatUtcOffset } from '../../domain/timeFormat';
 import type { NativeDatePickerProps } from '../datePicker';
@@ -18,9 +20,11 @@ export function IosDatePicker({
   utcOffsetMinutes,
   onChange,
 }: NativeDatePickerProps): ReactElement {
+  const colors = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
   return (
     <SystemDatePicker
       accessibilityLabel={label}
+      accentColor={colors.accentText}
       mode={mode}
       display={mode === 'datetime' ? 'spinner' : 'compact'}
       value={new Date(value)}
