@@ -66,7 +66,7 @@ const config: ExpoConfig = {
       'expo-sensors',
       {
         motionPermission:
-          'Stillair uses the barometer to show air pressure while the app is open. It doesn’t record your steps or activity.',
+          "Stillair uses the barometer to show air pressure while the app is open. It doesn't record your steps or activity.",
       },
     ],
     [

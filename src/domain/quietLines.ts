@@ -1,13 +1,13 @@
 export const QUIET_LINES = [
   'Noted. Take it easy.',
   'Saved. Nothing more to do.',
-  'That’s written down.',
+  "That's written down.",
   'Noted. One thing at a time.',
   'Kept, just as you said it.',
   'Saved. Go at your own pace.',
   'Thanks for checking in.',
-  'It’s in your log now.',
-  'Noted. There’s no hurry.',
+  "It's in your log now.",
+  "Noted. There's no hurry.",
   'Saved. This moment is yours.',
   'A small note, safely kept.',
   'Done. That was enough.',
@@ -17,7 +17,7 @@ export const QUIET_LINES = [
   'Kept for whenever you want it.',
   'Noted, quietly.',
   'Saved. The rest can wait.',
-  'That’s all for now.',
+  "That's all for now.",
   'Logged. Easy does it.',
 ] as const;
 
