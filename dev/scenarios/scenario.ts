@@ -1,7 +1,7 @@
 import type { Database } from '../../src/data/database';
 import type { Timestamp } from '../../src/domain/time';
 import type { Fakes } from '../../test/fakes/createFakes';
-import { failStatements, suspendQueries } from '../../test/fakes/historyStatements';
+import { failStatements, suspendQueries } from '../../test/fakes/statementFaults';
 import { generateSampleLog, LOG_SIZES, type SampleLog } from '../sampleLog';
 import type { SeedData } from '../seedDatabase';
 

@@ -4,7 +4,7 @@ import type { LocalDate } from '../domain/time';
 import type { SqlExecutor, SqlValue } from '../gateways/database';
 
 /** The columns that `ENTRY_COLUMNS` selects. */
-export interface EntryRow extends Omit<LogEntry, 'tags'> {
+interface EntryRow extends Omit<LogEntry, 'tags'> {
   /** A JSON array. */
   tags: string;
 }
@@ -30,9 +30,9 @@ const ENTRY_COLUMN_NAMES = [
 ] as const;
 
 export const STORED_COLUMN_NAMES = [...ENTRY_COLUMN_NAMES, 'localDate', 'normalizedNote'] as const;
-export const ENTRY_COLUMNS = ENTRY_COLUMN_NAMES.join(', ');
+const ENTRY_COLUMNS = ENTRY_COLUMN_NAMES.join(', ');
 
-export function parseEntryRow(row: EntryRow): LogEntry {
+function parseEntryRow(row: EntryRow): LogEntry {
   return { ...row, tags: JSON.parse(row.tags) as SymptomTag[] };
 }
 

@@ -10,8 +10,8 @@ import {
 import { createBackupText, ENTRY, READING } from './backupFiles';
 import { openTab, pressButton } from '../actions';
 import { getTimeBeforeNow } from '../createDevice';
-import { failStatements } from '../fakes/historyStatements';
 import { createEntry, createReading } from '../fakes/records';
+import { failStatements } from '../fakes/statementFaults';
 import { renderApp } from '../renderApp';
 
 describe('before the confirmation', () => {

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { openTab, pressButton } from '../actions';
 import { NOW } from '../createDevice';
 import { confirmDeleteAll, deleteAllData, openDeleteAll } from './deleteAllActions';
-import { failStatements } from '../fakes/historyStatements';
 import { createEntry, createReading } from '../fakes/records';
+import { failStatements } from '../fakes/statementFaults';
 import { changeHealthAccess, getSampleKinds, renderLinkedApp } from '../health/healthActions';
 
 const log = { readings: [createReading(NOW, 998.4)], entries: [createEntry(NOW)] };

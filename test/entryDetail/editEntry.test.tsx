@@ -11,8 +11,8 @@ import {
   selectMood,
 } from '../actions';
 import { NOW } from '../createDevice';
-import { suspendQueries } from '../fakes/historyStatements';
 import { createEntry, createReading } from '../fakes/records';
+import { suspendQueries } from '../fakes/statementFaults';
 import { renderApp } from '../renderApp';
 
 const morningReading = createReading('2027-01-08T07:55Z', 1005);

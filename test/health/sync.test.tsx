@@ -17,8 +17,8 @@ import {
   renderLinkedApp,
   setHealthLink,
 } from './healthActions';
-import { failStatements } from '../fakes/historyStatements';
 import { createEntry } from '../fakes/records';
+import { failStatements } from '../fakes/statementFaults';
 
 const entries = [createEntry(getTimeBeforeNow({ hours: 1 }), { mood: 2, tags: ['headache'] })];
 

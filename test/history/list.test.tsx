@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { openTab, pressButton, saveEntry } from '../actions';
 import { NOW } from '../createDevice';
 import { createHourlyEntries, expectRows, renderHistory, searchNotes } from './historyActions';
-import { failStatements, HISTORY_STATEMENTS, suspendQueries } from '../fakes/historyStatements';
+import { HISTORY_STATEMENTS } from '../fakes/historyStatements';
 import { createEntry } from '../fakes/records';
+import { failStatements, suspendQueries } from '../fakes/statementFaults';
 import { renderApp } from '../renderApp';
 
 function getDayHeadings() {

@@ -11,8 +11,9 @@ import {
   scrollToRow,
   searchNotes,
 } from './historyActions';
-import { failStatements, HISTORY_STATEMENTS } from '../fakes/historyStatements';
+import { HISTORY_STATEMENTS } from '../fakes/historyStatements';
 import { createEntry } from '../fakes/records';
+import { failStatements } from '../fakes/statementFaults';
 import { renderApp } from '../renderApp';
 
 const NOTES = range(50).map((index) => `note ${index}`);

@@ -10,7 +10,8 @@ import {
   saveEntry,
 } from '../actions';
 import { createHourlyEntries, expectRows, renderHistory, searchNotes } from './historyActions';
-import { failStatements, HISTORY_STATEMENTS } from '../fakes/historyStatements';
+import { HISTORY_STATEMENTS } from '../fakes/historyStatements';
+import { failStatements } from '../fakes/statementFaults';
 
 function renderNotes(notes) {
   return renderHistory({ entries: createHourlyEntries(notes.map((note) => ({ note }))) });
