@@ -30,7 +30,8 @@ test('an entry can be saved, found after a reload, edited and deleted', async ({
   await getHistoryRows(page).filter({ hasText: 'second version' }).click();
   await pressButton(page, 'Delete entry');
   await pressButton(page, 'Delete');
-  await expect(getHistoryRows(page).first()).not.toContainText('version');
+  await expect(getHistoryRows(page).first()).toBeVisible();
+  await expect(getHistoryRows(page).filter({ hasText: 'second version' })).toHaveCount(0);
 });
 
 test('a mood is logged in two taps from launch', async ({ page }) => {
