@@ -25,14 +25,26 @@ export function createTimeService({ gateways, stores }: ServiceContext): Startab
   function refreshTimeContext(): void {
     const timeContext = readTimeContext(gateways.locale);
     stores.time.setState(timeContext);
+    clearTimeout(midnightTimer);
     midnightTimer = setTimeout(refreshTimeContext, getMsUntilNextDay(timeContext));
+  }
+
+  /** The clock or the zone can also change in the foreground, which the timer does not follow. */
+  function refreshIfDateChanged(): void {
+    if (getLocalDate(getCurrentTimestamp(), gateways.locale) !== stores.time.getState().today) {
+      refreshTimeContext();
+    }
   }
 
   return {
     start: () =>
       runWhileInForeground(gateways.lifecycle, () => {
         refreshTimeContext();
-        return () => clearTimeout(midnightTimer);
+        const unsubscribeFromLog = stores.log.subscribe(refreshIfDateChanged);
+        return () => {
+          unsubscribeFromLog();
+          clearTimeout(midnightTimer);
+        };
       }),
   };
 }

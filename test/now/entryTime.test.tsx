@@ -147,6 +147,16 @@ describe('midnight', () => {
 });
 
 describe('time zones', () => {
+  test('a new entry is under Today after the zone moves the date in the foreground', async () => {
+    const { fakes } = await renderApp({ now: '2027-01-09T20:00Z' });
+    fakes.locale.setTimeZone('Pacific/Auckland');
+
+    await saveEntry({ mood: 3 });
+    await openTab('History');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
   test('an Auckland entry keeps its time and shows its offset in Johannesburg', async () => {
     const { fakes } = await renderApp({
       now: '2026-05-27T08:00+12:00',
