@@ -22,6 +22,8 @@ import { Notice } from '../common/Notice';
 interface EntryFormProps {
   /** Scrolls with the form, above its fields. */
   header: ReactNode;
+  /** Spreads the fields over the height that `header` leaves. */
+  shouldFillScreen?: boolean;
   values: EntryFormValues;
   /** The time button is highlighted while `values.createdAt` differs from this. */
   initialCreatedAt?: Timestamp | null;
@@ -36,6 +38,7 @@ interface EntryFormProps {
 /** The form of both Now and Edit. */
 export function EntryForm({
   header,
+  shouldFillScreen = false,
   values,
   initialCreatedAt = null,
   errorCode,
@@ -91,7 +94,7 @@ export function EntryForm({
     <>
       <FormLayout footer={footer}>
         {header}
-        <Card style={styles.fields}>
+        <Card style={shouldFillScreen ? styles.stretchedFields : styles.fields}>
           <ChoiceFields
             mood={mood}
             condition={condition}
@@ -118,7 +121,8 @@ export function EntryForm({
 }
 
 const styles = StyleSheet.create({
-  fields: { flexGrow: 1, gap: SPACE.md, justifyContent: 'space-around' },
+  fields: { gap: SPACE.lg, paddingVertical: SPACE.lg },
+  stretchedFields: { flexGrow: 1, gap: SPACE.md, justifyContent: 'space-around' },
   timeButton: { maxWidth: '100%' },
   saveButton: { flexGrow: 1 },
 });

@@ -17,6 +17,7 @@ export function NewEntryForm({ header }: NewEntryFormProps): ReactElement {
   return (
     <EntryForm
       header={header}
+      shouldFillScreen
       values={values}
       errorCode={errorCode}
       quietLine={quietLine}
