@@ -5,7 +5,7 @@ import type { ChartGeometry } from './chartGeometry';
 import { formatCount } from './countFormat';
 import { formatMovement, summarizeMovement } from './movement';
 import type { PressurePoint } from './reading';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE, toTimestamp, toWallClock } from './time';
+import { getMinuteOfDay, MINUTES_PER_HOUR, MS_PER_MINUTE, toTimestamp } from './time';
 import type { TimeContext } from './timeContext';
 import { formatClockHour, formatWeekday } from './timeFormat';
 import { convertFromHPa, convertToHPa, formatPressure, type PressureUnit } from './units';
@@ -44,8 +44,7 @@ export function buildTimeTicks(
   const firstMs = Math.ceil(startMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   return range(firstMs, endMs + 1, QUARTER_HOUR_MS).flatMap((timeMs) => {
     const timestamp = toTimestamp(timeMs);
-    const wallClock = toWallClock(timestamp, context.getUtcOffsetMinutes(timestamp));
-    const minuteOfDay = wallClock.hour() * MINUTES_PER_HOUR + wallClock.minute();
+    const minuteOfDay = getMinuteOfDay(timestamp, context.getUtcOffsetMinutes(timestamp));
     if (minuteOfDay % (stepHours * MINUTES_PER_HOUR) !== 0) {
       return [];
     }

@@ -1,13 +1,8 @@
 import { range } from 'd3-array';
 
-import {
-  getDayPeriod,
-  getMinuteOfDay,
-  MAX_DAILY_REMINDER_COUNT,
-  type MinuteOfDay,
-} from './reminderTimes';
+import { getDayPeriod, MAX_DAILY_REMINDER_COUNT, type MinuteOfDay } from './reminderTimes';
 import type { Settings } from './settings';
-import { addMinutes, getElapsedMinutes, type Timestamp } from './time';
+import { addMinutes, getElapsedMinutes, getMinuteOfDay, type Timestamp } from './time';
 import type { TimeContext } from './timeContext';
 import { TREND_INTERVAL_MINUTES } from './trend';
 

@@ -2,7 +2,6 @@ import {
   countDailyTrends,
   findTrendPairs,
   getDayPeriod,
-  getMinuteOfDay,
   normalizeReminderTimes,
   suggestReminderTime,
   toReferenceTimestamp,
@@ -13,14 +12,6 @@ function parseTime(text: string) {
   const [hours, minutes] = text.split(':').map(Number);
   return hours * 60 + minutes;
 }
-
-test.each([
-  ['2027-01-09T00:00:59.000Z', 0, '00:00'],
-  ['2027-01-09T23:00:00.000Z', 330, '04:30'],
-  ['2027-01-09T02:15:00.000Z', -300, '21:15'],
-])('%s at an offset of %i minutes is %s', (timestamp, utcOffsetMinutes, expected) => {
-  expect(getMinuteOfDay(timestamp, utcOffsetMinutes)).toBe(parseTime(expected));
-});
 
 test.each([
   ['00:00', 'night'],

@@ -1,6 +1,6 @@
 import { cross, sort } from 'd3-array';
 
-import { addMinutes, MINUTES_PER_HOUR, type Timestamp, toWallClock } from './time';
+import { addMinutes, MINUTES_PER_HOUR, type Timestamp } from './time';
 import type { TimeContext } from './timeContext';
 import { formatClockHour } from './timeFormat';
 import { TREND_INTERVAL_MINUTES, TREND_TOLERANCE_MINUTES } from './trend';
@@ -23,11 +23,6 @@ const EVENING_START: MinuteOfDay = 17 * MINUTES_PER_HOUR;
 export const NIGHT_START: MinuteOfDay = 22 * MINUTES_PER_HOUR;
 
 const REFERENCE_MIDNIGHT: Timestamp = '2000-01-01T00:00:00.000Z';
-
-export function getMinuteOfDay(timestamp: Timestamp, utcOffsetMinutes: number): MinuteOfDay {
-  const wallClock = toWallClock(timestamp, utcOffsetMinutes);
-  return wallClock.hour() * MINUTES_PER_HOUR + wallClock.minute();
-}
 
 /** Returns `time` on a fixed date in UTC, where no daylight saving change can skip it. */
 export function toReferenceTimestamp(time: MinuteOfDay): Timestamp {

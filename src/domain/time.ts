@@ -42,6 +42,12 @@ export function toWallClock(timestamp: Timestamp, utcOffsetMinutes: number): Day
   return dayjs.utc(addMinutes(timestamp, utcOffsetMinutes));
 }
 
+/** Returns the minutes after local midnight, from 0 to 1439. */
+export function getMinuteOfDay(timestamp: Timestamp, utcOffsetMinutes: number): number {
+  const wallClock = toWallClock(timestamp, utcOffsetMinutes);
+  return wallClock.hour() * MINUTES_PER_HOUR + wallClock.minute();
+}
+
 export function toLocalDate(timestamp: Timestamp, utcOffsetMinutes: number): LocalDate {
   return addMinutes(timestamp, utcOffsetMinutes).slice(0, 'YYYY-MM-DD'.length);
 }

@@ -6,10 +6,10 @@ import { useGateways } from '../../contexts/GatewaysContext';
 import {
   type DayPeriod,
   getDayPeriod,
-  getMinuteOfDay,
   type MinuteOfDay,
   toReferenceTimestamp,
 } from '../../domain/reminderTimes';
+import { getMinuteOfDay } from '../../domain/time';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
