@@ -1,6 +1,6 @@
 import type { Fakes } from '../fakes/createFakes';
 
-export interface RecordedCall {
+interface RecordedCall {
   /** The SQL of a statement, or "gateway.method". */
   name: string;
   isAsync: boolean;

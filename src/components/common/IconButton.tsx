@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { ScalingPressable } from './ScalingPressable';
@@ -11,11 +11,17 @@ interface IconButtonProps {
   icon: IconName;
   color: TextColor;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ label, icon, color, onPress }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, color, onPress, style }: IconButtonProps): ReactElement {
   return (
-    <ScalingPressable role="button" aria-label={label} onPress={onPress} style={styles.button}>
+    <ScalingPressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, style]}
+    >
       <Icon name={icon} color={color} />
     </ScalingPressable>
   );

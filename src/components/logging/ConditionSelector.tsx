@@ -6,6 +6,7 @@ import { MIN_TOUCH_TARGET, RADIUS, SPACE } from '../../constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { type Rating, RATINGS } from '../../domain/entry';
+import { formatCondition } from '../../domain/entryDescription';
 import { AccentFill } from '../common/AccentFill';
 import { AppText } from '../common/AppText';
 import { ScalingPressable } from '../common/ScalingPressable';
@@ -27,7 +28,7 @@ export function ConditionSelector({
           <ScalingPressable
             key={condition}
             role={role}
-            aria-label={`Condition ${condition}`}
+            aria-label={formatCondition(condition)}
             aria-checked={isSelected}
             accessibilityHint={endpointLabel}
             onPress={() => onToggle(condition)}

@@ -13,8 +13,7 @@ import { COMPACT_MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/typography'
 import { useServices } from '../../contexts/ServicesContext';
 import { useSetting } from '../../hooks/useSetting';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { ScalingPressable } from '../common/ScalingPressable';
+import { IconButton } from '../common/IconButton';
 import { SectionLabel } from '../common/SectionLabel';
 
 /** Every state fits this height at the default text size, so the form below never shifts. */
@@ -39,14 +38,13 @@ export function PressureCard(): ReactElement {
         <View style={styles.text}>
           <View style={styles.labelRow}>
             <SectionLabel style={styles.label}>Air pressure</SectionLabel>
-            <ScalingPressable
-              role="button"
-              aria-label="About these readings"
+            <IconButton
+              label="About these readings"
+              icon="information-circle-outline"
+              color="secondaryText"
               onPress={() => setIsInfoVisible(true)}
               style={styles.infoButton}
-            >
-              <Icon name="information-circle-outline" color="secondaryText" />
-            </ScalingPressable>
+            />
           </View>
           {fault ? (
             <SensorNotice fault={fault} />
@@ -80,12 +78,8 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   // The negative margins give the button a full touch target without making the row taller.
   infoButton: {
-    alignItems: 'center',
-    height: MIN_TOUCH_TARGET,
-    justifyContent: 'center',
     marginLeft: -SPACE.sm,
     marginVertical: (TEXT_STYLES.sectionLabel.lineHeight - MIN_TOUCH_TARGET) / 2,
-    width: MIN_TOUCH_TARGET,
   },
   dimmed: { opacity: DIMMED_OPACITY },
 });
