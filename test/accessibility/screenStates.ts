@@ -67,7 +67,7 @@ const NOW_STATES: ScreenState[] = [
     renderState: () => renderApp(LOG).then(() => pressButton('About these readings')),
   },
   {
-    name: 'EntryTimeSheet',
+    name: 'EntryTimeSelector',
     controlLabel: '1 h ago',
     renderState: () => renderApp(LOG).then(() => pressButton(/^Time:/)),
   },

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyDay } from './EmptyDay';
 import { MonthGrid } from './MonthGrid';
@@ -9,6 +9,7 @@ import { SPACE } from '../../constants/layout';
 import type { LocalMonth } from '../../domain/calendar';
 import { type EntryFilter, isFilterActive } from '../../domain/entryFilter';
 import { useCalendarMonth } from '../../hooks/useCalendarMonth';
+import { useSheetVisibility } from '../../hooks/useSheetVisibility';
 import { Card } from '../common/Card';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
@@ -23,16 +24,11 @@ interface CalendarViewProps {
 export function CalendarView({ filter }: CalendarViewProps): ReactElement {
   const { data, hasFailed, retryQuery, selectDate, selectMonth, shiftMonth } =
     useCalendarMonth(filter);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
+  const { isSheetVisible, openSheet, closeSheet } = useSheetVisibility();
 
   function selectMonthAndClose(month: LocalMonth): void {
     selectMonth(month);
-    setIsSheetVisible(false);
+    closeSheet();
   }
 
   if (hasFailed) {
@@ -65,11 +61,7 @@ export function CalendarView({ filter }: CalendarViewProps): ReactElement {
   return (
     <>
       <EntryList items={items} searchText={filter.searchText} header={header} footer={footer} />
-      <Sheet
-        title="Go to month"
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <Sheet title="Go to month" isVisible={isSheetVisible} onClose={closeSheet}>
         <MonthSelector selectedMonth={month} filter={filter} onSelect={selectMonthAndClose} />
       </Sheet>
     </>

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { FilterButton } from './FilterButton';
@@ -13,6 +13,7 @@ import {
   type EntryFilter,
   type MatchCounts,
 } from '../../domain/entryFilter';
+import { useSheetVisibility } from '../../hooks/useSheetVisibility';
 
 interface FilterBarProps {
   filter: EntryFilter;
@@ -22,13 +23,8 @@ interface FilterBarProps {
 
 /** The search and filter controls above both views of History. */
 export function FilterBar({ filter, counts, onChange }: FilterBarProps): ReactElement {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { isSheetVisible, openSheet, closeSheet } = useSheetVisibility();
   const selectedCount = countSelectedValues(filter);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
 
   return (
     <View style={styles.bar}>
@@ -48,7 +44,7 @@ export function FilterBar({ filter, counts, onChange }: FilterBarProps): ReactEl
         filter={filter}
         counts={counts}
         onChange={onChange}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={closeSheet}
       />
     </View>
   );

@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { ChoiceFields } from './ChoiceFields';
-import { EntryTimeSheet } from './EntryTimeSheet';
+import { EntryTimeSelector } from './EntryTimeSelector';
 import { NoteField } from './NoteField';
 import { QuietLineMessage } from './QuietLineMessage';
 import { SAVE_ERROR_MESSAGES } from './saveErrorMessages';
@@ -13,11 +13,13 @@ import type { Timestamp } from '../../domain/time';
 import type { TimeContext } from '../../domain/timeContext';
 import { formatTimeRelativeTo } from '../../domain/timeFormat';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSheetVisibility } from '../../hooks/useSheetVisibility';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { FormLayout } from '../common/FormLayout';
 import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
 
 interface EntryFormProps {
   /** Scrolls with the form, above its fields. */
@@ -47,18 +49,13 @@ export function EntryForm({
   onAction,
   onSubmit,
 }: EntryFormProps): ReactElement {
-  const [isTimeSheetVisible, setIsTimeSheetVisible] = useState(false);
+  const { isSheetVisible, openSheet, closeSheet } = useSheetVisibility();
   const { mood, condition, tags, note, createdAt } = values;
   const timeLabel =
     createdAt === null
       ? 'Just now'
       : formatTimeRelativeTo(createdAt, timeContext.today, timeContext);
   useAnnouncement(quietLine);
-
-  function openTimeSheet(): void {
-    Keyboard.dismiss();
-    setIsTimeSheetVisible(true);
-  }
 
   function handleSubmit(): void {
     onSubmit();
@@ -75,7 +72,7 @@ export function EntryForm({
             icon="time-outline"
             label={timeLabel}
             accessibilityLabel={`Time: ${timeLabel}`}
-            onPress={openTimeSheet}
+            onPress={openSheet}
             style={styles.timeButton}
           />
           <Button
@@ -109,13 +106,14 @@ export function EntryForm({
           />
         </Card>
       </FormLayout>
-      <EntryTimeSheet
-        isVisible={isTimeSheetVisible}
-        value={createdAt}
-        timeContext={timeContext}
-        onChange={(timestamp) => onAction({ type: 'setCreatedAt', createdAt: timestamp })}
-        onClose={() => setIsTimeSheetVisible(false)}
-      />
+      <Sheet title="When was this?" isVisible={isSheetVisible} onClose={closeSheet}>
+        <EntryTimeSelector
+          value={createdAt}
+          timeContext={timeContext}
+          onChange={(timestamp) => onAction({ type: 'setCreatedAt', createdAt: timestamp })}
+          onClose={closeSheet}
+        />
+      </Sheet>
     </>
   );
 }

@@ -8,10 +8,8 @@ import type { TimeContext } from '../../domain/timeContext';
 import { getCurrentTimestamp } from '../../services/clock';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-import { Sheet } from '../common/Sheet';
 
-interface EntryTimeSheetProps {
-  isVisible: boolean;
+interface EntryTimeSelectorProps {
   /** null stands for the time of saving. */
   value: Timestamp | null;
   timeContext: TimeContext;
@@ -19,13 +17,13 @@ interface EntryTimeSheetProps {
   onClose: () => void;
 }
 
-export function EntryTimeSheet({
-  isVisible,
+/** The content of the time sheet. It is mounted only while the sheet is visible. */
+export function EntryTimeSelector({
   value,
   timeContext,
   onChange,
   onClose,
-}: EntryTimeSheetProps): ReactElement {
+}: EntryTimeSelectorProps): ReactElement {
   const { NativeDatePicker, locale } = useGateways();
   const now = getCurrentTimestamp();
   const pickerValue = value ?? now;
@@ -38,7 +36,7 @@ export function EntryTimeSheet({
   }
 
   return (
-    <Sheet title="When was this?" isVisible={isVisible} onClose={onClose}>
+    <>
       <QuickTimeGrid now={now} timeContext={timeContext} onSelect={selectAndClose} />
       <Section
         title="Or pick a time"
@@ -55,7 +53,7 @@ export function EntryTimeSheet({
           />
         </Card>
       </Section>
-    </Sheet>
+    </>
   );
 }
 
